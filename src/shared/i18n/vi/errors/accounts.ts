@@ -1,0 +1,3 @@
+import { accountErrors as english } from '../../en/errors/accounts'
+
+export const accountErrors: typeof english = english

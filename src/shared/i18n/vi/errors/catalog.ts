@@ -1,0 +1,3 @@
+import { catalogErrors as english } from '../../en/errors/catalog'
+
+export const catalogErrors: typeof english = english

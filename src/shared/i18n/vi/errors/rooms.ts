@@ -1,0 +1,3 @@
+import { roomErrors as english } from '../../en/errors/rooms'
+
+export const roomErrors: typeof english = english

@@ -1,0 +1,93 @@
+import * as z from 'zod/mini'
+import { LANGUAGES } from '../i18n/languages'
+import { displayNameSchema, emptySchema, timestampSchema } from './fields'
+import type { RouteTable } from './route'
+import { createCheck, normalizeText } from './validation'
+
+export const premiumKindSchema = z.enum(['none', 'yearly', 'lifetime'])
+export type PremiumKind = z.infer<typeof premiumKindSchema>
+
+export const userSchema = z.object({
+  /** A UUID, because StoreKit requires one as `appAccountToken`. */
+  id: z.string(),
+  displayName: z.string(),
+  isAnonymous: z.boolean(),
+  /** The effective tier: `none` once `premiumUntil` has passed. */
+  premium: premiumKindSchema,
+  premiumUntil: z.nullable(timestampSchema),
+  createdAt: timestampSchema
+})
+export type User = z.infer<typeof userSchema>
+
+export function hasPremium(user: Pick<User, 'premium'>): boolean {
+  return user.premium !== 'none'
+}
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema })
+export type Session = z.infer<typeof sessionSchema>
+
+export const emailSchema = z.string().check(
+  z.overwrite(email => normalizeText(email).toLowerCase()),
+  createCheck(email => email.length <= 254 && z.regexes.email.test(email), 'invalidEmail')
+)
+
+/** An application path such as `/pair/ABCD2345`; it cannot name another origin. */
+const returnPathSchema = z.string().check(z.maxLength(100), z.regex(/^(\/[\w-]+)*\/?$/))
+
+/** A sign-in request that carries a guest's bearer token transfers that guest's memberships. */
+export const accountRoutes = {
+  createGuestSession: {
+    method: 'post',
+    path: '/api/sessions/guest',
+    access: 'public',
+    input: z.object({ displayName: displayNameSchema }),
+    output: sessionSchema
+  },
+  sendSignInLink: {
+    method: 'post',
+    path: '/api/sign-in-links',
+    access: 'public',
+    input: z.object({
+      email: emailSchema,
+      displayName: z.optional(displayNameSchema),
+      language: z.optional(z.enum(LANGUAGES)),
+      returnPath: z.optional(returnPathSchema)
+    }),
+    output: emptySchema
+  },
+  createEmailSession: {
+    method: 'post',
+    path: '/api/sessions/email',
+    access: 'public',
+    input: z.object({ signInToken: z.string().check(z.maxLength(200)) }),
+    output: z.extend(sessionSchema, { returnPath: z.nullable(z.string()) })
+  },
+  deleteSession: {
+    method: 'delete',
+    path: '/api/sessions/current',
+    access: 'session',
+    input: emptySchema,
+    output: emptySchema
+  },
+  getAccount: {
+    method: 'get',
+    path: '/api/account',
+    access: 'session',
+    input: emptySchema,
+    output: z.object({ user: userSchema, email: z.nullable(z.string()) })
+  },
+  updateAccount: {
+    method: 'patch',
+    path: '/api/account',
+    access: 'session',
+    input: z.object({ displayName: displayNameSchema }),
+    output: z.object({ user: userSchema })
+  },
+  deleteAccount: {
+    method: 'delete',
+    path: '/api/account',
+    access: 'session',
+    input: emptySchema,
+    output: emptySchema
+  }
+} as const satisfies RouteTable
