@@ -15,6 +15,8 @@ export const roomErrors = {
   queueFull: 'Queue full ({{limit}})',
   entryNotFound: 'That song is no longer in the queue',
   memberNotFound: 'That person is no longer in the room',
+  ratingClosed: 'Rating for this song has closed',
+  ownSongRating: 'You cannot rate your own song',
   pairingRequiresHost: 'Only the host can connect a TV',
   pairCodeNotFound: 'No TV shows this code. Check it and try again.',
   pairCodeExpired: 'This code has expired or was already used. Use the code now on the TV.',
