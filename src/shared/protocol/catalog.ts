@@ -1,7 +1,8 @@
 import * as z from 'zod/mini'
 import { TEXT_LENGTHS } from '../limits'
+import { isValidSearchQuery } from '../search-query'
 import type { RouteTable } from './route'
-import { createTextSchema } from './validation'
+import { createCheck, normalizeText } from './validation'
 
 export const GENRES = ['pop', 'ballad', 'bolero', 'rock', 'rap', 'k-pop', 'kids'] as const
 export type Genre = (typeof GENRES)[number]
@@ -23,7 +24,13 @@ export const videoPageSchema = z.object({
 })
 export type VideoPage = z.infer<typeof videoPageSchema>
 
-export const searchQuerySchema = createTextSchema(TEXT_LENGTHS.searchQuery, 'invalidSearchQuery')
+/** Words as typed, or text that holds a video link. */
+export const searchQuerySchema = z
+  .string()
+  .check(
+    z.overwrite(normalizeText),
+    createCheck(isValidSearchQuery, 'invalidSearchQuery', { ...TEXT_LENGTHS.searchQuery })
+  )
 
 export const catalogRoutes = {
   searchVideos: {
