@@ -1,30 +1,25 @@
-import { io, type Socket } from 'socket.io-client'
+import { Mutex } from 'es-toolkit'
 import * as z from 'zod/mini'
-import {
-  createProtocolError,
-  protocolErrorSchema,
-  type ProtocolError,
-  type Result
-} from '../../shared/protocol/errors'
-import type {
-  RequestName,
-  RequestPayload,
-  ResponseData,
-  ServerToClientEvents
-} from '../../shared/protocol/events'
+import { protocolErrorSchema, type ProtocolError, type Result } from '../../shared/protocol/errors'
+import type { RequestName, RequestPayload, ResponseData } from '../../shared/protocol/events'
 import {
   roomSnapshotSchema,
   roomUpdateSchema,
-  type RoomSnapshot,
-  type RoomUpdate
+  type RoomSnapshot
 } from '../../shared/protocol/room-state'
 import { UPDATE_EVENT_NAMES } from '../../shared/protocol/update-events'
+import { validateInput } from '../../shared/protocol/validation'
 import { applyRoomUpdate } from '../../shared/room/apply-room-update'
 import { Store } from '../store'
+import {
+  createRoomSocket,
+  sendSocketRequest,
+  waitForConnectionAttempt,
+  type RoomSocket
+} from './room-socket'
 import { ServerClock } from './server-clock'
 
-const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000
-const HEARTBEAT_INTERVAL_MS = 10_000
+export const HEARTBEAT_INTERVAL_MS = 10_000
 const ACCESS_ERROR_CODES = ['unauthorized', 'roomNotFound', 'notMember', 'removedFromRoom']
 
 export interface ConnectionState {
@@ -46,23 +41,17 @@ export class RoomConnection {
     accessError: null
   })
   readonly serverClock = new ServerClock()
-  readonly socket: Socket<
-    ServerToClientEvents,
-    Record<RequestName, (payload: object, acknowledge: (result: never) => void) => void>
-  >
+  readonly socket: RoomSocket
   private readonly heartbeatTimer = setInterval(() => this.sendHeartbeat(), HEARTBEAT_INTERVAL_MS)
-  private syncingRoomId: string | null = null
-  /** The highest version among the updates that arrived during the current sync. */
+  /** Updates do not name their room, so requests that change the subscription run one at a time. */
+  private readonly subscriptionMutex = new Mutex()
+  private token: string | null = null
+  private isSyncQueued = false
+  /** The highest version among the updates that arrived during the current subscription request. */
   private missedVersion = 0
 
-  constructor(serverUrl: string, token: string) {
-    this.socket = io(serverUrl, {
-      auth: { token },
-      forceNew: true,
-      transports: ['websocket', 'polling'],
-      tryAllTransports: true,
-      reconnectionDelay: 500
-    })
+  constructor(serverUrl: string, token: string | null) {
+    this.socket = createRoomSocket(serverUrl)
     this.socket.on('connect', () => this.syncRoom())
     this.socket.on('disconnect', () => this.store.updateState({ isOnline: false }))
     this.socket.on('connect_error', error => {
@@ -70,79 +59,144 @@ export class RoomConnection {
       if (refusal.success) this.handleRefusal(refusal.data)
     })
     for (const eventName of UPDATE_EVENT_NAMES) {
-      this.socket.on(eventName, update => this.handleUpdate(z.parse(roomUpdateSchema, update)))
+      this.socket.on(eventName, update => this.handleUpdate(update))
     }
+    this.setToken(token)
   }
 
-  /** Refuses with `offline` instead of buffering the request while the socket is down. */
-  async sendRequest<Name extends RequestName>(
+  /** Reconnects to the same room with `token`. Null disconnects and forgets the room. */
+  setToken(token: string | null): void {
+    if (token === this.token) return
+    this.token = token
+    this.socket.auth = { token }
+    this.store.updateState({ accessError: null })
+    if (token === null) this.followRoom(null)
+    this.reopenSocket()
+  }
+
+  sendRequest<Name extends RequestName>(
     name: Name,
     payload: RequestPayload<Name>
   ): Promise<Result<ResponseData<Name>>> {
-    const offlineResult = { ok: false, error: createProtocolError('offline') } as const
-    if (!this.socket.connected) return offlineResult
-    return this.socket
-      .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
-      .emitWithAck<RequestName>(name, payload)
-      .catch(() => offlineResult)
+    return sendSocketRequest(this.socket, name, payload)
   }
 
-  /** Follows `roomId`, or no room. Pass the `snapshot` that `room:join` returned to avoid a sync. */
-  followRoom(roomId: string | null, snapshot: RoomSnapshot | null = null): void {
-    this.store.updateState({ roomId, snapshot, isOnline: snapshot !== null, accessError: null })
-    void (snapshot ? this.sendHeartbeat() : this.syncRoom())
+  /** Joins a room and follows it. After a refusal the previous room is still followed. */
+  async joinRoom(payload: RequestPayload<'room:join'>): Promise<Result<RoomSnapshot>> {
+    if (!this.socket.active) this.reopenSocket()
+    await waitForConnectionAttempt(this.socket)
+    return this.changeSubscription(async () => {
+      const result = await this.requestSnapshot('room:join', payload)
+      if (result.ok) this.storeSnapshot(result.data)
+      return result
+    })
+  }
+
+  /** Follows `roomId`, or no room. */
+  followRoom(roomId: string | null): void {
+    this.store.updateState({ roomId, snapshot: null, isOnline: false, accessError: null })
+    void this.syncRoom()
   }
 
   /** Replaces the snapshot with the server's. */
   async syncRoom(): Promise<void> {
-    const { roomId } = this.store.getState()
-    if (roomId === null) return this.store.updateState({ isOnline: this.socket.connected })
-    if (this.syncingRoomId === roomId) return
+    if (this.isSyncQueued) return
+    this.isSyncQueued = true
+    await this.changeSubscription(async () => {
+      this.isSyncQueued = false
+      const { roomId } = this.store.getState()
+      if (roomId === null) return this.store.updateState({ isOnline: this.socket.connected })
 
-    this.syncingRoomId = roomId
-    this.missedVersion = 0
-    const sentAt = Date.now()
-    const result = await this.sendRequest('room:sync', { roomId })
-    if (this.syncingRoomId === roomId) this.syncingRoomId = null
-    if (this.store.getState().roomId !== roomId) return
-    if (!result.ok) return this.handleRefusal(result.error)
+      const result = await this.requestSnapshot('room:sync', { roomId })
+      if (this.store.getState().roomId !== roomId) return
+      if (result.ok) this.storeSnapshot(result.data)
+      else this.handleRefusal(result.error)
+    })
+  }
 
-    const snapshot = z.parse(roomSnapshotSchema, result.data)
-    this.serverClock.addSample(sentAt, snapshot.serverTime)
-    this.store.updateState({ snapshot, isOnline: true, accessError: null })
-    if (this.missedVersion > snapshot.version) await this.syncRoom()
+  /** Resyncs after the device slept or regained its network, without waiting for the backoff. */
+  resumeConnection(): void {
+    if (this.socket.connected) void this.syncRoom()
+    else this.reopenSocket()
+  }
+
+  /** Replaces the connection, because Socket.IO takes up to 45 seconds to notice a dead one. */
+  reopenSocket(): void {
+    this.socket.disconnect()
+    if (this.token !== null) this.socket.connect()
   }
 
   close(): void {
     clearInterval(this.heartbeatTimer)
+    this.token = null
     this.socket.disconnect()
   }
 
-  private handleUpdate(update: RoomUpdate): void {
+  private async changeSubscription<Value>(sendRequest: () => Promise<Value>): Promise<Value> {
+    await this.subscriptionMutex.acquire()
+    try {
+      return await sendRequest()
+    } finally {
+      const { snapshot } = this.store.getState()
+      if (snapshot && this.missedVersion > snapshot.version) void this.syncRoom()
+      this.missedVersion = 0
+      this.subscriptionMutex.release()
+    }
+  }
+
+  private async requestSnapshot<Name extends 'room:join' | 'room:sync'>(
+    name: Name,
+    payload: RequestPayload<Name>
+  ): Promise<Result<RoomSnapshot>> {
+    const sentAt = Date.now()
+    const response = await this.sendRequest(name, payload)
+    const result = response.ok ? validateInput(roomSnapshotSchema, response.data) : response
+    if (result.ok) this.serverClock.addSample(sentAt, result.data.serverTime)
+    return result
+  }
+
+  private storeSnapshot(snapshot: RoomSnapshot): void {
+    this.store.updateState({
+      roomId: snapshot.room.id,
+      snapshot,
+      isOnline: true,
+      accessError: null
+    })
+  }
+
+  private handleUpdate(payload: unknown): void {
     const { snapshot } = this.store.getState()
-    this.missedVersion = Math.max(this.missedVersion, update.version)
+    const { data: update } = z.safeParse(roomUpdateSchema, payload)
+    if (!update) return void this.syncRoom()
+    if (this.subscriptionMutex.isLocked) {
+      this.missedVersion = Math.max(this.missedVersion, update.version)
+      return
+    }
     if (!snapshot || update.version <= snapshot.version) return
     if (update.version > snapshot.version + 1) return void this.syncRoom()
     this.store.updateState({ snapshot: applyRoomUpdate(snapshot, update) })
   }
 
   private handleRefusal(error: ProtocolError): void {
-    const accessError = ACCESS_ERROR_CODES.includes(error.code) ? error : null
-    this.store.updateState({ isOnline: false, accessError })
+    const isAccessError = ACCESS_ERROR_CODES.includes(error.code)
+    this.store.updateState({ isOnline: false, ...(isAccessError && { accessError: error }) })
   }
 
-  /** Recovers from a refused handshake, a failed sync or a missed update. */
+  /** Recovers from a refused handshake, a dead connection, a failed sync or a missed update. */
   private async sendHeartbeat(): Promise<void> {
-    const { roomId, isOnline, accessError } = this.store.getState()
+    const { roomId, accessError } = this.store.getState()
     // Socket.IO does not reconnect after the server refuses or closes a connection.
-    if (!this.socket.active && accessError?.code !== 'unauthorized') this.socket.connect()
-    if (roomId === null || accessError) return
-    if (!isOnline) return this.syncRoom()
+    if (!this.socket.active && accessError?.code !== 'unauthorized') return this.reopenSocket()
+    if (roomId === null || accessError || !this.socket.connected) return
 
     const sentAt = Date.now()
+    const connectionId = this.socket.id
     const result = await this.sendRequest('room:ping', { roomId })
-    if (result.ok) this.serverClock.addSample(sentAt, result.data.serverTime)
-    const localVersion = this.store.getState().snapshot?.version ?? 0
-    if (!result.ok || result.data.version > localVersion) await this.syncRoom()
+    if (this.socket.id !== connectionId) return
+    if (!result.ok) return result.error.code === 'offline' ? this.reopenSocket() : this.syncRoom()
+
+    this.serverClock.addSample(sentAt, result.data.serverTime)
+    const { isOnline, snapshot } = this.store.getState()
+    if (!isOnline || result.data.version > (snapshot?.version ?? 0)) await this.syncRoom()
   }
 }

@@ -1,0 +1,73 @@
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query'
+import { RoomConnection } from './connection/room-connection'
+import { LanguageManager } from './i18n/language-manager'
+import { translateError } from './i18n/translate-error'
+import type { ClientPlatform } from './platform'
+import { SessionManager } from './session/session-manager'
+
+/** The state and services that every screen shares. */
+export interface Client {
+  platform: ClientPlatform
+  sessions: SessionManager
+  languages: LanguageManager
+  /** Always authenticated as the current session, and disconnected without one. */
+  connection: RoomConnection
+  queryClient: QueryClient
+  /** Shows a thrown `error` as a translated toast. */
+  showError(error: unknown): void
+  close(): void
+}
+
+function bindConnectionToSession({ sessions, connection }: Client): void {
+  sessions.store.subscribe(() => connection.setToken(sessions.getSession()?.token ?? null))
+  connection.store.subscribe(() => {
+    const token = sessions.getSession()?.token
+    if (token && connection.store.getState().accessError?.code === 'unauthorized') {
+      void sessions.handleRefusedToken(token)
+    }
+  })
+}
+
+async function refreshClient({ sessions, languages, connection }: Client): Promise<void> {
+  connection.resumeConnection()
+  await Promise.all([languages.applyLanguage(), sessions.restoreSession()])
+  await sessions.refreshUser()
+}
+
+/** Resolves once the stored session and language are restored. */
+export async function createClient(platform: ClientPlatform): Promise<Client> {
+  const client: Client = {
+    platform,
+    sessions: new SessionManager(platform),
+    languages: new LanguageManager(platform),
+    connection: new RoomConnection(platform.serverUrl, null),
+    // A request made offline fails at once, so that its screen can say so and offer Retry.
+    queryClient: new QueryClient({
+      defaultOptions: {
+        queries: { networkMode: 'always', retry: false, refetchOnReconnect: true },
+        mutations: { networkMode: 'always', gcTime: 0 }
+      }
+    }),
+    showError: error => platform.showToast(translateError(client.languages.i18n.t, error), 'error'),
+    close: () => {
+      unsubscribeFromForeground()
+      unsubscribeFromNetwork()
+      client.connection.close()
+      client.queryClient.clear()
+    }
+  }
+  bindConnectionToSession(client)
+  await Promise.all([client.languages.restoreLanguage(), client.sessions.restoreSession()])
+  void client.sessions.refreshUser()
+
+  const unsubscribeFromForeground = platform.subscribeToForeground(isForeground => {
+    focusManager.setFocused(isForeground)
+    if (isForeground) void refreshClient(client)
+  })
+  const unsubscribeFromNetwork = platform.subscribeToNetwork(isConnected => {
+    onlineManager.setOnline(isConnected)
+    if (isConnected) void refreshClient(client)
+    else client.connection.reopenSocket()
+  })
+  return client
+}
