@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto'
-import { clamp } from 'es-toolkit'
 import { PNG } from 'pngjs'
 
 const WIDTH = 320
 const HEIGHT = 180
 const RIDGE_COUNT = 3
+/** By default pngjs tries five filters on each row, which takes most of the time. */
+const PNG_SUB_FILTER = 1
 
 type Color = [red: number, green: number, blue: number]
 type Palette = Record<'sky' | 'horizon' | 'sun' | 'ground', Color>
@@ -21,16 +22,26 @@ const PALETTES: [Palette, ...Palette[]] = [
 
 /** `opacity` is clamped, so a signed distance in pixels gives an antialiased edge. */
 function blendColors(base: Color, overlay: Color, opacity: number): Color {
-  const ratio = clamp(opacity, 0, 1)
-  const blendChannel = (index: 0 | 1 | 2): number =>
-    base[index] + (overlay[index] - base[index]) * ratio
-  return [blendChannel(0), blendChannel(1), blendChannel(2)]
+  if (opacity <= 0) return base
+  if (opacity >= 1) return overlay
+  return [
+    base[0] + (overlay[0] - base[0]) * opacity,
+    base[1] + (overlay[1] - base[1]) * opacity,
+    base[2] + (overlay[2] - base[2]) * opacity
+  ]
 }
 
-function computeRidgeRows(seed: Buffer, column: number): number[] {
+function computeRidges(
+  seed: Buffer,
+  palette: Palette,
+  column: number
+): { row: number; color: Color }[] {
   return Array.from({ length: RIDGE_COUNT }, (_value, index) => {
     const angle = column / (28 + seed.readUInt8(4 + index) / 6) + seed.readUInt8(8 + index)
-    return 108 + index * 24 + 11 * Math.sin(angle) + 4 * Math.sin(angle * 2.3)
+    return {
+      row: 108 + index * 24 + 11 * Math.sin(angle) + 4 * Math.sin(angle * 2.3),
+      color: blendColors(palette.horizon, palette.ground, 0.5 + index / 4)
+    }
   })
 }
 
@@ -44,18 +55,19 @@ export function drawThumbnail(videoId: string): Buffer {
   const image = new PNG({ width: WIDTH, height: HEIGHT })
 
   for (let column = 0; column < WIDTH; column++) {
-    const ridgeRows = computeRidgeRows(seed, column)
+    const ridges = computeRidges(seed, palette, column)
     for (let row = 0; row < HEIGHT; row++) {
-      const sunDistance = Math.hypot(column - sunColumn, row - sunRow)
+      const sunDistance = Math.sqrt((column - sunColumn) ** 2 + (row - sunRow) ** 2)
       let color = blendColors(palette.sky, palette.horizon, row / 125)
       color = blendColors(color, palette.sun, 0.6 * Math.exp(-sunDistance / (1.4 * sunRadius)))
       color = blendColors(color, palette.sun, sunRadius - sunDistance)
-      for (const [index, ridgeRow] of ridgeRows.entries()) {
-        const ridgeColor = blendColors(palette.horizon, palette.ground, 0.5 + index / 4)
-        color = blendColors(color, ridgeColor, row - ridgeRow)
-      }
-      image.data.set([...color, 255], (row * WIDTH + column) * 4)
+      for (const ridge of ridges) color = blendColors(color, ridge.color, row - ridge.row)
+      const offset = (row * WIDTH + column) * 4
+      image.data[offset] = color[0]
+      image.data[offset + 1] = color[1]
+      image.data[offset + 2] = color[2]
+      image.data[offset + 3] = 255
     }
   }
-  return PNG.sync.write(image)
+  return PNG.sync.write(image, { filterType: PNG_SUB_FILTER })
 }
