@@ -34,6 +34,8 @@ export const emailSchema = z.string().check(
 /** An application path such as `/pair/ABCD2345`; it cannot name another origin. */
 const returnPathSchema = z.string().check(z.maxLength(100), z.regex(/^(\/[\w-]+)*\/?$/))
 
+const providerTokenSchema = z.string().check(z.maxLength(8192))
+
 /** A sign-in request that carries a guest's bearer token transfers that guest's memberships. */
 export const accountRoutes = {
   createGuestSession: {
@@ -61,6 +63,35 @@ export const accountRoutes = {
     access: 'public',
     input: z.object({ signInToken: z.string().check(z.maxLength(200)) }),
     output: z.extend(sessionSchema, { returnPath: z.nullable(z.string()) })
+  },
+  /** The single-use `nonce` of one Sign in with Apple request. */
+  createSignInNonce: {
+    method: 'post',
+    path: '/api/sign-in-nonces',
+    access: 'public',
+    input: emptySchema,
+    output: z.object({ nonce: z.string() })
+  },
+  createAppleSession: {
+    method: 'post',
+    path: '/api/sessions/apple',
+    access: 'public',
+    input: z.object({
+      identityToken: providerTokenSchema,
+      /** As `createSignInNonce` returned it; `identityToken` carries its SHA-256 hash. */
+      nonce: z.string().check(z.maxLength(200)),
+      authorizationCode: z.nullish(providerTokenSchema),
+      /** Apple gives the name to the app only. The server shortens a long one. */
+      displayName: z.nullish(z.string().check(z.maxLength(1000)))
+    }),
+    output: sessionSchema
+  },
+  createGoogleSession: {
+    method: 'post',
+    path: '/api/sessions/google',
+    access: 'public',
+    input: z.object({ identityToken: providerTokenSchema }),
+    output: sessionSchema
   },
   deleteSession: {
     method: 'delete',

@@ -1,8 +1,24 @@
 export const accountErrors = {
   invalidEmail: 'Enter an email address such as name@example.com',
+  emailRejected: 'The mail server refused this address. Check it and try again.',
+  emailUnavailable: 'The sign-in email could not be sent. Try again in a moment.',
   signInLinkInvalid: 'This sign-in link has expired or was already used. Ask for a new one.',
+  signInMethodNotConfigured: 'This way to sign in is not available. Sign in by email.',
+  signInProviderUnavailable: 'The sign-in service did not answer. Try again, or sign in by email.',
+  identityTokenInvalid: 'That sign-in could not be confirmed. Try again.',
   invalidPlaylistName: 'Enter a playlist name of {{min}} to {{max}} characters',
+  invalidPlaylistQuery: 'Search with up to {{max}} characters',
   playlistNotFound: 'Playlist not found',
+  playlistSongNotFound: 'That song is no longer in the playlist',
   playlistLimitReached: 'Playlist limit reached ({{limit}})',
-  playlistFull: 'Playlist full ({{limit}})'
+  playlistFull: 'Playlist full ({{limit}})',
+  followLimitReached: 'You can follow up to {{limit}} playlists',
+  cannotFollowOwnPlaylist: 'This playlist is already yours',
+  storeNotConfigured: 'Premium cannot be bought from this store yet',
+  storeUnavailable: 'The store did not confirm the purchase. Try Restore purchases in a moment.',
+  receiptInvalid: 'The store does not recognise this purchase',
+  purchasePending: 'The payment is still pending. Use Restore purchases once it has gone through.',
+  purchaseExpired: 'This subscription has expired',
+  purchaseRevoked: 'This purchase was refunded or cancelled',
+  purchaseOwnedByOtherAccount: 'This purchase belongs to another Songround account'
 }
