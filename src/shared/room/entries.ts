@@ -6,6 +6,11 @@ export function isActiveEntry({ status }: Pick<QueueEntry, 'status'>): boolean {
   return status === 'pending' || status === 'queued' || status === 'playing'
 }
 
+/** Pending or queued: the entry can be reordered or cancelled. */
+export function isWaitingEntry({ status }: Pick<QueueEntry, 'status'>): boolean {
+  return status === 'pending' || status === 'queued'
+}
+
 /** Played, skipped or rejected. A cancelled entry is neither active nor finished. */
 export function isFinishedEntry({ status }: Pick<QueueEntry, 'status'>): boolean {
   return status === 'played' || status === 'skipped' || status === 'rejected'

@@ -1,4 +1,5 @@
 import type { Member, QueueEntry, Role } from '../protocol/room-state'
+import { isWaitingEntry } from './entries'
 
 export type ActorRole = Role | 'display'
 
@@ -57,7 +58,7 @@ export function canCancelEntry(
   member: Pick<Member, 'userId' | 'role'>,
   entry: Pick<QueueEntry, 'addedBy' | 'status'>
 ): boolean {
-  if (entry.status !== 'pending' && entry.status !== 'queued') return false
+  if (!isWaitingEntry(entry)) return false
   return hasPermission(
     member.role,
     entry.addedBy === member.userId ? 'cancelOwnEntry' : 'cancelAnyEntry'

@@ -1,0 +1,47 @@
+import {
+  QueryTypes,
+  type QueryOptions,
+  type Sequelize,
+  type Transaction,
+  type WhereOptions
+} from 'sequelize'
+
+type Replacements = Record<string, unknown>
+
+/** Runs statements on plain rows, without model instances, in `transaction` if one is given. */
+export class SqlExecutor {
+  constructor(
+    private readonly sequelize: Sequelize,
+    private readonly transaction?: Transaction
+  ) {}
+
+  selectRows<Row extends object>(sql: string, replacements: Replacements): Promise<Row[]> {
+    const { transaction } = this
+    return this.sequelize.query<Row>(sql, { replacements, transaction, type: QueryTypes.SELECT })
+  }
+
+  async insertRow(tableName: string, row: object): Promise<void> {
+    const { transaction } = this
+    await this.sequelize.getQueryInterface().bulkInsert(tableName, [row], { transaction })
+  }
+
+  /** Inserts `rows` in one statement, replacing those whose primary key exists. */
+  async upsertRows(tableName: string, rows: object[]): Promise<void> {
+    if (!rows[0]) return
+    const options = { transaction: this.transaction, updateOnDuplicate: Object.keys(rows[0]) }
+    await this.sequelize.getQueryInterface().bulkInsert(tableName, rows, options)
+  }
+
+  /** Returns the number of rows whose values changed. */
+  async updateRows(tableName: string, values: object, where: WhereOptions): Promise<number> {
+    const options: QueryOptions = { transaction: this.transaction, type: QueryTypes.BULKUPDATE }
+    return Number(
+      await this.sequelize.getQueryInterface().bulkUpdate(tableName, values, where, options)
+    )
+  }
+
+  async deleteRows(tableName: string, where: WhereOptions): Promise<void> {
+    const { transaction } = this
+    await this.sequelize.getQueryInterface().bulkDelete(tableName, where, { transaction })
+  }
+}
