@@ -3,7 +3,10 @@ import { RoomConnection } from './connection/room-connection'
 import { LanguageManager } from './i18n/language-manager'
 import { translateError } from './i18n/translate-error'
 import type { ClientPlatform } from './platform'
+import { QueueAdder } from './queue/queue-adder'
+import { createRoomDraftStore, type RoomDraft } from './room/room-draft'
 import { SessionManager } from './session/session-manager'
+import type { Store } from './store'
 
 /** The state and services that every screen shares. */
 export interface Client {
@@ -12,6 +15,8 @@ export interface Client {
   languages: LanguageManager
   /** Always authenticated as the current session, and disconnected without one. */
   connection: RoomConnection
+  roomDraft: Store<RoomDraft>
+  queueAdder: QueueAdder
   queryClient: QueryClient
   /** Shows a thrown `error` as a translated toast. */
   showError(error: unknown): void
@@ -36,11 +41,14 @@ async function refreshClient({ sessions, languages, connection }: Client): Promi
 
 /** Resolves once the stored session and language are restored. */
 export async function createClient(platform: ClientPlatform): Promise<Client> {
+  const connection = new RoomConnection(platform.serverUrl, null)
   const client: Client = {
     platform,
     sessions: new SessionManager(platform),
     languages: new LanguageManager(platform),
-    connection: new RoomConnection(platform.serverUrl, null),
+    connection,
+    roomDraft: createRoomDraftStore(connection),
+    queueAdder: new QueueAdder(connection),
     // A request made offline fails at once, so that its screen can say so and offer Retry.
     queryClient: new QueryClient({
       defaultOptions: {
@@ -52,7 +60,7 @@ export async function createClient(platform: ClientPlatform): Promise<Client> {
     close: () => {
       unsubscribeFromForeground()
       unsubscribeFromNetwork()
-      client.connection.close()
+      connection.close()
       client.queryClient.clear()
     }
   }
@@ -67,7 +75,7 @@ export async function createClient(platform: ClientPlatform): Promise<Client> {
   const unsubscribeFromNetwork = platform.subscribeToNetwork(isConnected => {
     onlineManager.setOnline(isConnected)
     if (isConnected) void refreshClient(client)
-    else client.connection.reopenSocket()
+    else connection.reopenSocket()
   })
   return client
 }

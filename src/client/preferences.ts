@@ -1,37 +1,38 @@
 import * as z from 'zod/mini'
-import { LANGUAGES } from '../shared/i18n/languages'
-import { userSchema } from '../shared/protocol/accounts'
-import { roomSummarySchema } from '../shared/protocol/rooms'
+import { LANGUAGES, type Language } from '../shared/i18n/languages'
+import { userSchema, type User } from '../shared/protocol/accounts'
+import { roomSummarySchema, type RoomSummary } from '../shared/protocol/rooms'
 import type { PreferenceStorage } from './platform'
 
-const preferenceSchemas = {
+interface Preferences {
+  language: Language
+  user: User
+  recentRooms: { userId: string; rooms: RoomSummary[] }
+}
+
+const preferenceSchemas: { [Name in keyof Preferences]: z.ZodMiniType<Preferences[Name]> } = {
   language: z.enum(LANGUAGES),
   user: userSchema,
   recentRooms: z.object({ userId: z.string(), rooms: z.array(roomSummarySchema) })
 }
 
-type PreferenceName = keyof typeof preferenceSchemas
-type Preference<Name extends PreferenceName> = z.output<(typeof preferenceSchemas)[Name]>
-
 /** Returns null for a value that is missing, unreadable or invalid. */
-export async function readPreference<Name extends PreferenceName>(
+export async function readPreference<Name extends keyof Preferences>(
   storage: PreferenceStorage,
   name: Name
-): Promise<Preference<Name> | null> {
+): Promise<Preferences[Name] | null> {
   try {
     const json = await storage.getItem(`songround.${name}`)
-    return json === null
-      ? null
-      : z.parse<(typeof preferenceSchemas)[Name]>(preferenceSchemas[name], JSON.parse(json))
+    return json === null ? null : preferenceSchemas[name].parse(JSON.parse(json))
   } catch {
     return null
   }
 }
 
-export async function writePreference<Name extends PreferenceName>(
+export async function writePreference<Name extends keyof Preferences>(
   storage: PreferenceStorage,
   name: Name,
-  value: Preference<Name> | null
+  value: Preferences[Name] | null
 ): Promise<void> {
   try {
     await storage.setItem(`songround.${name}`, JSON.stringify(value))

@@ -85,6 +85,8 @@ export class RoomConnection {
   async joinRoom(payload: RequestPayload<'room:join'>): Promise<Result<RoomSnapshot>> {
     if (!this.socket.active) this.reopenSocket()
     await waitForConnectionAttempt(this.socket)
+    const { accessError } = this.store.getState()
+    if (accessError?.code === 'unauthorized') return { ok: false, error: accessError }
     return this.changeSubscription(async () => {
       const result = await this.requestSnapshot('room:join', payload)
       if (result.ok) this.storeSnapshot(result.data)

@@ -1,1 +1,58 @@
-export const common = {}
+export const common = {
+  appName: 'Songround',
+  tagline: 'Everyone picks songs on their phone. The TV plays them in turn.',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  goHome: 'Go to Home',
+  loading: 'Loading…',
+  notNow: 'Not now',
+  premium: 'Premium',
+  reconnecting: 'Reconnecting…',
+  remove: 'Remove',
+  retry: 'Retry',
+  save: 'Save',
+  upgrade: 'Upgrade',
+  videoUnavailable: 'Video unavailable',
+  you: 'You',
+  minutes: '{{minutes}} min',
+  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  home: {
+    title: 'Home',
+    welcome: 'Ready to sing?',
+    greeting: 'Hi, {{name}}',
+    createRoom: 'Create room',
+    join: 'Join',
+    playlists: 'Playlists',
+    account: 'Account',
+    recentRooms: 'Recent rooms',
+    noRecentRooms: 'Create or join a room and it will appear here.',
+    roomStates: {
+      open: 'Open',
+      ended: 'Recap'
+    }
+  },
+  signIn: {
+    title: 'Sign in',
+    description:
+      'Sign in to host rooms and keep playlists. We email you a link, so there is no password.',
+    emailLabel: 'Email address',
+    emailPlaceholder: 'name@example.com',
+    nameLabel: 'Your name (optional)',
+    guestNote: 'You stay in your room and keep your songs.',
+    sendLink: 'Email me a link',
+    joinWithoutAccount: 'Join without an account',
+    sentTitle: 'Check your email',
+    sentMessage: 'We sent a link to {{email}}. Open it on this device within {{minutes}} minutes.',
+    resend: 'Send again',
+    resent: 'We sent a new link',
+    editEmail: 'Use another address',
+    confirmTitle: 'Finish signing in',
+    confirmDescription: 'This link works once and signs you in on this device.',
+    confirm: 'Sign in',
+    requestNewLink: 'Get a new link'
+  }
+}

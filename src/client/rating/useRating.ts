@@ -1,0 +1,87 @@
+import { clamp } from 'es-toolkit'
+import { useState } from 'react'
+import { PHASE_DURATIONS_MS, SECOND_MS } from '../../shared/limits'
+import type { ControlButton } from '../action'
+import { formatSongTitle } from '../format'
+import { useTranslate } from '../i18n/useTranslate'
+import { useServerTime } from '../playback/useServerTime'
+import type { RoomDraft } from '../room/room-draft'
+import { sendCommand } from '../room/send-command'
+import { createSingerLabeler } from '../room/singer-label'
+import { useIsOnline, useSnapshot } from '../room/useSnapshot'
+import { useUser } from '../session/useUser'
+import { useClient } from '../useClient'
+import { useStore } from '../useStore'
+import { findRatedEntry } from './useRatingSheet'
+
+const STAR_COUNTS = [1, 2, 3, 4, 5]
+
+export interface StarButton extends ControlButton {
+  stars: number
+  /** True for the chosen star and those before it. */
+  isFilled: boolean
+  isSelected: boolean
+}
+
+export interface Rating {
+  /** "Rate An". */
+  heading: string
+  songTitle: string
+  singerColor: string
+  /** Such as "12 s left". */
+  countdownLabel: string
+  /** The part of the window that remains, from 1 to 0. */
+  remainingFraction: number
+  /** Selecting one submits it, and selecting another changes the rating. */
+  starButtons: StarButton[]
+  /** The prompt, the confirmation, or why the singer cannot rate. */
+  hint: string
+}
+
+/** The content of the rating sheet; null outside the rating window. */
+export function useRating(): Rating | null {
+  const client = useClient()
+  const translate = useTranslate()
+  const userId = useUser()?.id
+  const isOnline = useIsOnline()
+  const entry = useSnapshot(findRatedEntry)
+  const members = useSnapshot(snapshot => snapshot.members) ?? []
+  const phaseEndsAt = useSnapshot(({ room }) => room.phaseEndsAt) ?? 0
+  const serverTime = useServerTime(entry !== undefined)
+  const savedRating = useStore(client.roomDraft, draft => draft.rating)
+  const [pendingRating, setPendingRating] = useState<RoomDraft['rating']>(null)
+  if (!entry) return null
+
+  async function submitRating(entryId: string, stars: number): Promise<void> {
+    const rating = { entryId, stars }
+    setPendingRating(rating)
+    if (await sendCommand(client, 'rating:submit', rating)) client.roomDraft.updateState({ rating })
+    setPendingRating(latestRating => (latestRating === rating ? null : latestRating))
+  }
+
+  const isSinger = entry.addedBy === userId
+  const shownRating = pendingRating ?? savedRating
+  const selectedStars = shownRating?.entryId === entry.id ? shownRating.stars : 0
+  const raterHintKey =
+    savedRating?.entryId === entry.id ? 'room.rating.saved' : 'room.rating.prompt'
+  const remainingMs = clamp(phaseEndsAt - serverTime, 0, PHASE_DURATIONS_MS.rating)
+  const singer = createSingerLabeler(members)(entry)
+  return {
+    heading: translate('room.rating.heading', { name: singer.name }),
+    songTitle: formatSongTitle(translate, entry.title),
+    singerColor: singer.color,
+    countdownLabel: translate('room.rating.countdown', {
+      seconds: Math.ceil(remainingMs / SECOND_MS)
+    }),
+    remainingFraction: remainingMs / PHASE_DURATIONS_MS.rating,
+    starButtons: STAR_COUNTS.map(stars => ({
+      stars,
+      label: translate('room.rating.stars', { count: stars }),
+      isFilled: stars <= selectedStars,
+      isSelected: stars === selectedStars,
+      isDisabled: isSinger || !isOnline,
+      onSelect: () => void submitRating(entry.id, stars)
+    })),
+    hint: translate(isSinger ? 'room.rating.ownSong' : raterHintKey)
+  }
+}

@@ -1,0 +1,80 @@
+import type { RoomSnapshot } from '../../shared/protocol/room-state'
+import { findCurrentEntry } from '../../shared/room/entries'
+import type { Client } from '../create-client'
+import { findNextEntry } from './next-singer'
+
+interface RoomChange {
+  previous: RoomSnapshot
+  current: RoomSnapshot
+  userId: string
+}
+
+function reportApprovals(
+  { platform, languages }: Client,
+  { previous, current, userId }: RoomChange
+): void {
+  if (previous.entries === current.entries) return
+  const translate = languages.i18n.t
+  const ownPendingIds = new Set(
+    previous.entries
+      .filter(entry => entry.addedBy === userId && entry.status === 'pending')
+      .map(entry => entry.id)
+  )
+  for (const { status, title } of current.entries.filter(entry => ownPendingIds.has(entry.id))) {
+    if (status === 'rejected') {
+      platform.showToast(translate('room.alerts.rejected', { title }), 'info')
+    } else if (status === 'queued' || status === 'playing') {
+      platform.showToast(translate('room.alerts.approved', { title }), 'success')
+    }
+  }
+}
+
+function reportPromotion(
+  { platform, languages }: Client,
+  { previous, current, userId }: RoomChange
+): void {
+  const [previousRole, role] = [previous, current].map(
+    ({ members }) => members.find(member => member.userId === userId)?.role
+  )
+  if (previousRole === 'guest' && role === 'moderator') {
+    platform.showToast(languages.i18n.t('room.alerts.promoted'), 'info')
+  }
+}
+
+function announceSongChange(
+  { platform, languages }: Client,
+  { previous, current }: RoomChange
+): void {
+  const entry = findCurrentEntry(current)
+  if (!entry || entry.id === previous.room.currentEntryId) return
+  const { singerName, title } = entry
+  platform.announceMessage(languages.i18n.t('room.alerts.songChanged', { singerName, title }))
+}
+
+/** Raises the toasts, announcements and vibrations of `roomId`. Returns a function that stops. */
+export function subscribeToRoomAlerts(client: Client, roomId: string): () => void {
+  const { connection, sessions, platform, languages } = client
+  const alertedEntryIds = new Set<string>()
+  let latestSnapshot = connection.store.getState().snapshot
+
+  return connection.store.subscribe(() => {
+    const previous = latestSnapshot
+    const current = connection.store.getState().snapshot
+    const userId = sessions.getSession()?.user.id
+    latestSnapshot = current
+    if (!userId || current === previous || current?.room.id !== roomId) return
+
+    if (previous?.room.id === roomId) {
+      const change = { previous, current, userId }
+      reportApprovals(client, change)
+      reportPromotion(client, change)
+      announceSongChange(client, change)
+    }
+    const nextEntry = findNextEntry(current)
+    if (nextEntry?.addedBy === userId && !alertedEntryIds.has(nextEntry.id)) {
+      alertedEntryIds.add(nextEntry.id)
+      platform.vibrateDevice()
+      platform.announceMessage(languages.i18n.t('room.alerts.youAreNext'))
+    }
+  })
+}

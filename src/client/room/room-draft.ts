@@ -1,0 +1,35 @@
+import type { Genre } from '../../shared/protocol/catalog'
+import type { RoomConnection } from '../connection/room-connection'
+import { Store } from '../store'
+
+/** The user's input in the current room. It outlives the tab or sheet that shows it. */
+export interface RoomDraft {
+  searchText: string
+  genre: Genre | null
+  singerName: string
+  rating: { entryId: string; stars: number } | null
+  dismissedRatingEntryId: string | null
+  dismissedUnavailableEntryId: string | null
+}
+
+const EMPTY_DRAFT: RoomDraft = {
+  searchText: '',
+  genre: null,
+  singerName: '',
+  rating: null,
+  dismissedRatingEntryId: null,
+  dismissedUnavailableEntryId: null
+}
+
+/** The store resets whenever `connection` follows another room. */
+export function createRoomDraftStore(connection: RoomConnection): Store<RoomDraft> {
+  const store = new Store(EMPTY_DRAFT)
+  let draftRoomId: string | null = null
+  connection.store.subscribe(() => {
+    const { roomId } = connection.store.getState()
+    if (roomId === draftRoomId) return
+    draftRoomId = roomId
+    store.updateState(EMPTY_DRAFT)
+  })
+  return store
+}

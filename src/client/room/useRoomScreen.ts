@@ -1,0 +1,102 @@
+import { useEffect } from 'react'
+import { createProtocolError, RefusalError, type ProtocolError } from '../../shared/protocol/errors'
+import { roomRoutes } from '../../shared/protocol/rooms'
+import { isActiveMember } from '../../shared/room/members'
+import { useApiQuery } from '../api/useApiQuery'
+import { useDebouncedValue } from '../hooks/useDebouncedValue'
+import { translateError } from '../i18n/translate-error'
+import { useTranslate } from '../i18n/useTranslate'
+import { useUser } from '../session/useUser'
+import { useClient } from '../useClient'
+import { useStore } from '../useStore'
+import { subscribeToRoomAlerts } from './room-alerts'
+import { useIsOnline, useOwnMember, usePermission, useSnapshot } from './useSnapshot'
+
+const FIRST_CONNECTION_BANNER_DELAY_MS = 3000
+
+interface RoomScreenOptions {
+  roomId: string
+  /** A screen that stays mounted under another room's screen follows its room again on focus. */
+  isFocused?: boolean
+}
+
+export interface RoomScreenState {
+  /** `ended` leads to the recap; `denied` shows `deniedMessage` instead of the room. */
+  status: 'loading' | 'ready' | 'ended' | 'denied'
+  /** Such as "Removed from this room". */
+  deniedMessage: string | null
+  /** The room's code, for a user who left it and may join again. */
+  rejoinCode: string | null
+  /** "Reconnecting…" while the connection is down. */
+  connectionBanner: string | null
+  roomName: string
+  roomCode: string
+  isHost: boolean
+  memberCount: number
+  /** The number of songs that this user can approve. */
+  pendingCount: number
+}
+
+function useAccessError(isFollowing: boolean): ProtocolError | null {
+  const user = useUser()
+  const member = useOwnMember()
+  const accessError = useStore(useClient().connection.store, state => state.accessError)
+  if (!user) return createProtocolError('notMember')
+  if (!isFollowing) return null
+  if (member?.removed) return createProtocolError('removedFromRoom')
+  if (member?.leftAt) return createProtocolError('notMember')
+  return accessError
+}
+
+/** Follows `roomId` and raises its alerts. Call it once, above the other room hooks. */
+export function useRoomScreen({ roomId, isFocused = true }: RoomScreenOptions): RoomScreenState {
+  const client = useClient()
+  const { connection } = client
+  const translate = useTranslate()
+  const userId = useUser()?.id
+  const isFollowing = useStore(connection.store, state => state.roomId === roomId)
+  const accessError = useAccessError(isFollowing)
+  const isOnline = useIsOnline()
+  const role = useOwnMember()?.role
+  const canApprove = usePermission('approveEntries')
+  const roomState = useSnapshot(({ room }) => (isFollowing ? room.state : undefined))
+  const roomName = useSnapshot(({ room }) => room.name) ?? ''
+  const roomCode = useSnapshot(({ room }) => room.code) ?? ''
+  const memberCount = useSnapshot(({ members }) => members.filter(isActiveMember).length) ?? 0
+  const pendingCount =
+    useSnapshot(({ entries }) =>
+      canApprove ? entries.filter(entry => entry.status === 'pending').length : 0
+    ) ?? 0
+  const canRejoin = accessError?.code === 'notMember'
+  const recentRooms = useApiQuery(roomRoutes.listRooms, {}, { enabled: canRejoin }).data?.rooms
+  const recentRoom = recentRooms?.find(room => room.id === roomId && room.state === 'open')
+
+  useEffect(() => {
+    if (isFocused && userId && connection.store.getState().roomId !== roomId) {
+      connection.followRoom(roomId)
+    }
+  }, [connection, isFocused, roomId, userId])
+  useEffect(() => subscribeToRoomAlerts(client, roomId), [client, roomId])
+
+  function getStatus(): RoomScreenState['status'] {
+    if (accessError) return 'denied'
+    if (!roomState) return 'loading'
+    return roomState === 'ended' ? 'ended' : 'ready'
+  }
+
+  const status = getStatus()
+  const isLoading = status === 'loading'
+  const isLoadingSlowly = useDebouncedValue(isLoading, FIRST_CONNECTION_BANNER_DELAY_MS, false)
+  const isReconnecting = isLoading ? isLoadingSlowly : status === 'ready' && !isOnline
+  return {
+    status,
+    deniedMessage: accessError && translateError(translate, new RefusalError(accessError)),
+    rejoinCode: canRejoin && recentRoom ? recentRoom.code : null,
+    connectionBanner: isReconnecting ? translate('common.reconnecting') : null,
+    roomName,
+    roomCode,
+    isHost: role === 'host',
+    memberCount,
+    pendingCount
+  }
+}
