@@ -1,4 +1,5 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query'
+import { roomRoutes } from '../shared/protocol/rooms'
 import { RoomConnection } from './connection/room-connection'
 import { LanguageManager } from './i18n/language-manager'
 import { translateError } from './i18n/translate-error'
@@ -30,6 +31,18 @@ function bindConnectionToSession({ sessions, connection }: Client): void {
     if (token && connection.store.getState().accessError?.code === 'unauthorized') {
       void sessions.handleRefusedToken(token)
     }
+  })
+}
+
+/** Home stays mounted under a room on the phone, so it needs to learn of joins and ended nights. */
+function bindRecentRoomsToConnection({ connection, queryClient }: Client): void {
+  let previousKey = ''
+  connection.store.subscribe(() => {
+    const { snapshot, accessError } = connection.store.getState()
+    const key = [snapshot?.room.id, snapshot?.room.state, accessError?.code].join('')
+    if (key === previousKey) return
+    previousKey = key
+    void queryClient.invalidateQueries({ queryKey: [roomRoutes.listRooms.path] })
   })
 }
 
@@ -65,6 +78,7 @@ export async function createClient(platform: ClientPlatform): Promise<Client> {
     }
   }
   bindConnectionToSession(client)
+  bindRecentRoomsToConnection(client)
   await Promise.all([client.languages.restoreLanguage(), client.sessions.restoreSession()])
   void client.sessions.refreshUser()
 

@@ -10,6 +10,7 @@ import {
 import { UPDATE_EVENT_NAMES } from '../../shared/protocol/update-events'
 import { validateInput } from '../../shared/protocol/validation'
 import { applyRoomUpdate } from '../../shared/room/apply-room-update'
+import { runExclusive } from '../run-exclusive'
 import { Store } from '../store'
 import {
   createRoomSocket,
@@ -20,6 +21,8 @@ import {
 import { ServerClock } from './server-clock'
 
 export const HEARTBEAT_INTERVAL_MS = 10_000
+/** Long enough for a sign-in in another tab to store the token that replaces the revoked one. */
+const REOPEN_DELAY_MS = 1000
 const ACCESS_ERROR_CODES = ['unauthorized', 'roomNotFound', 'notMember', 'removedFromRoom']
 
 export interface ConnectionState {
@@ -47,13 +50,13 @@ export class RoomConnection {
   private readonly subscriptionMutex = new Mutex()
   private token: string | null = null
   private isSyncQueued = false
-  /** The highest version among the updates that arrived during the current subscription request. */
-  private missedVersion = 0
+  /** The highest update version seen during the current subscription request; otherwise null. */
+  private missedVersion: number | null = null
 
   constructor(serverUrl: string, token: string | null) {
     this.socket = createRoomSocket(serverUrl)
     this.socket.on('connect', () => this.syncRoom())
-    this.socket.on('disconnect', () => this.store.updateState({ isOnline: false }))
+    this.socket.on('disconnect', reason => this.handleDisconnect(reason))
     this.socket.on('connect_error', error => {
       const refusal = z.safeParse(protocolErrorSchema, 'data' in error && error.data)
       if (refusal.success) this.handleRefusal(refusal.data)
@@ -134,16 +137,15 @@ export class RoomConnection {
     this.socket.disconnect()
   }
 
-  private async changeSubscription<Value>(sendRequest: () => Promise<Value>): Promise<Value> {
-    await this.subscriptionMutex.acquire()
-    try {
-      return await sendRequest()
-    } finally {
+  private changeSubscription<Value>(sendRequest: () => Promise<Value>): Promise<Value> {
+    return runExclusive(this.subscriptionMutex, async () => {
+      this.missedVersion = 0
+      const value = await sendRequest()
       const { snapshot } = this.store.getState()
       if (snapshot && this.missedVersion > snapshot.version) void this.syncRoom()
-      this.missedVersion = 0
-      this.subscriptionMutex.release()
-    }
+      this.missedVersion = null
+      return value
+    })
   }
 
   private async requestSnapshot<Name extends 'room:join' | 'room:sync'>(
@@ -170,13 +172,20 @@ export class RoomConnection {
     const { snapshot } = this.store.getState()
     const { data: update } = z.safeParse(roomUpdateSchema, payload)
     if (!update) return void this.syncRoom()
-    if (this.subscriptionMutex.isLocked) {
+    this.serverClock.addLowerBound(update.serverTime)
+    if (this.missedVersion !== null) {
       this.missedVersion = Math.max(this.missedVersion, update.version)
       return
     }
     if (!snapshot || update.version <= snapshot.version) return
     if (update.version > snapshot.version + 1) return void this.syncRoom()
     this.store.updateState({ snapshot: applyRoomUpdate(snapshot, update) })
+  }
+
+  /** The server closes the socket of a revoked token; the next handshake gives the reason. */
+  private handleDisconnect(reason: string): void {
+    this.store.updateState({ isOnline: false })
+    if (reason === 'io server disconnect') setTimeout(() => this.sendHeartbeat(), REOPEN_DELAY_MS)
   }
 
   private handleRefusal(error: ProtocolError): void {

@@ -14,6 +14,15 @@ export class ServerClock {
     return Date.now() + this.offsetMs
   }
 
+  /** Records a message sent at `serverTime`. The server's clock cannot be behind that. */
+  addLowerBound(serverTime: number): void {
+    const minOffsetMs = serverTime - Date.now()
+    this.samples = this.samples.filter(
+      sample => sample.offsetMs + sample.roundTripMs / 2 >= minOffsetMs
+    )
+    this.offsetMs = Math.max(this.offsetMs, minOffsetMs)
+  }
+
   /** Records a response that carried `serverTime` for a request sent at local time `sentAt`. */
   addSample(sentAt: number, serverTime: number): void {
     const roundTripMs = Date.now() - sentAt

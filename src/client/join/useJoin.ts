@@ -43,8 +43,7 @@ export interface JoinForm {
 async function saveGuestName(sessions: SessionManager, displayName: string): Promise<void> {
   const user = sessions.getSession()?.user
   if (!user) {
-    const session = await sessions.sendRequest(accountRoutes.createGuestSession, { displayName })
-    await sessions.startSession(session)
+    await sessions.createSession(accountRoutes.createGuestSession, { displayName })
   } else if (user.displayName !== displayName) {
     const account = await sessions.sendRequest(accountRoutes.updateAccount, { displayName })
     await sessions.updateUser(account.user)

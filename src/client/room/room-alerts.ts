@@ -51,10 +51,22 @@ function announceSongChange(
   platform.announceMessage(languages.i18n.t('room.alerts.songChanged', { singerName, title }))
 }
 
+function alertNextSinger(
+  { platform, languages, roomDraft }: Client,
+  snapshot: RoomSnapshot,
+  userId: string
+): void {
+  const { alertedEntryIds } = roomDraft.getState()
+  const entry = findNextEntry(snapshot)
+  if (entry?.addedBy !== userId || alertedEntryIds.includes(entry.id)) return
+  roomDraft.updateState({ alertedEntryIds: [...alertedEntryIds, entry.id] })
+  platform.vibrateDevice()
+  platform.announceMessage(languages.i18n.t('room.alerts.youAreNext'))
+}
+
 /** Raises the toasts, announcements and vibrations of `roomId`. Returns a function that stops. */
 export function subscribeToRoomAlerts(client: Client, roomId: string): () => void {
-  const { connection, sessions, platform, languages } = client
-  const alertedEntryIds = new Set<string>()
+  const { connection, sessions } = client
   let latestSnapshot = connection.store.getState().snapshot
 
   return connection.store.subscribe(() => {
@@ -70,11 +82,6 @@ export function subscribeToRoomAlerts(client: Client, roomId: string): () => voi
       reportPromotion(client, change)
       announceSongChange(client, change)
     }
-    const nextEntry = findNextEntry(current)
-    if (nextEntry?.addedBy === userId && !alertedEntryIds.has(nextEntry.id)) {
-      alertedEntryIds.add(nextEntry.id)
-      platform.vibrateDevice()
-      platform.announceMessage(languages.i18n.t('room.alerts.youAreNext'))
-    }
+    alertNextSinger(client, current, userId)
   })
 }

@@ -2,7 +2,7 @@ import type { Genre } from '../../shared/protocol/catalog'
 import type { RoomConnection } from '../connection/room-connection'
 import { Store } from '../store'
 
-/** The user's input in the current room. It outlives the tab or sheet that shows it. */
+/** This device's own state in the current room. It outlives the tab or sheet that shows it. */
 export interface RoomDraft {
   searchText: string
   genre: Genre | null
@@ -10,6 +10,8 @@ export interface RoomDraft {
   rating: { entryId: string; stars: number } | null
   dismissedRatingEntryId: string | null
   dismissedUnavailableEntryId: string | null
+  /** The entries for which "You're next" has already vibrated. */
+  alertedEntryIds: string[]
 }
 
 const EMPTY_DRAFT: RoomDraft = {
@@ -18,7 +20,8 @@ const EMPTY_DRAFT: RoomDraft = {
   singerName: '',
   rating: null,
   dismissedRatingEntryId: null,
-  dismissedUnavailableEntryId: null
+  dismissedUnavailableEntryId: null,
+  alertedEntryIds: []
 }
 
 /** The store resets whenever `connection` follows another room. */

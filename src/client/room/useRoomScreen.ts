@@ -1,15 +1,12 @@
 import { useEffect } from 'react'
-import { createProtocolError, RefusalError, type ProtocolError } from '../../shared/protocol/errors'
-import { roomRoutes } from '../../shared/protocol/rooms'
+import { RefusalError } from '../../shared/protocol/errors'
 import { isActiveMember } from '../../shared/room/members'
-import { useApiQuery } from '../api/useApiQuery'
 import { useDebouncedValue } from '../hooks/useDebouncedValue'
 import { translateError } from '../i18n/translate-error'
 import { useTranslate } from '../i18n/useTranslate'
-import { useUser } from '../session/useUser'
 import { useClient } from '../useClient'
-import { useStore } from '../useStore'
 import { subscribeToRoomAlerts } from './room-alerts'
+import { useRoomAccess } from './useRoomAccess'
 import { useIsOnline, useOwnMember, usePermission, useSnapshot } from './useSnapshot'
 
 const FIRST_CONNECTION_BANNER_DELAY_MS = 3000
@@ -37,29 +34,15 @@ export interface RoomScreenState {
   pendingCount: number
 }
 
-function useAccessError(isFollowing: boolean): ProtocolError | null {
-  const user = useUser()
-  const member = useOwnMember()
-  const accessError = useStore(useClient().connection.store, state => state.accessError)
-  if (!user) return createProtocolError('notMember')
-  if (!isFollowing) return null
-  if (member?.removed) return createProtocolError('removedFromRoom')
-  if (member?.leftAt) return createProtocolError('notMember')
-  return accessError
-}
-
 /** Follows `roomId` and raises its alerts. Call it once, above the other room hooks. */
 export function useRoomScreen({ roomId, isFocused = true }: RoomScreenOptions): RoomScreenState {
   const client = useClient()
-  const { connection } = client
   const translate = useTranslate()
-  const userId = useUser()?.id
-  const isFollowing = useStore(connection.store, state => state.roomId === roomId)
-  const accessError = useAccessError(isFollowing)
+  const { accessError, rejoinCode } = useRoomAccess(roomId, isFocused)
   const isOnline = useIsOnline()
   const role = useOwnMember()?.role
   const canApprove = usePermission('approveEntries')
-  const roomState = useSnapshot(({ room }) => (isFollowing ? room.state : undefined))
+  const roomState = useSnapshot(({ room }) => (room.id === roomId ? room.state : undefined))
   const roomName = useSnapshot(({ room }) => room.name) ?? ''
   const roomCode = useSnapshot(({ room }) => room.code) ?? ''
   const memberCount = useSnapshot(({ members }) => members.filter(isActiveMember).length) ?? 0
@@ -67,15 +50,7 @@ export function useRoomScreen({ roomId, isFocused = true }: RoomScreenOptions): 
     useSnapshot(({ entries }) =>
       canApprove ? entries.filter(entry => entry.status === 'pending').length : 0
     ) ?? 0
-  const canRejoin = accessError?.code === 'notMember'
-  const recentRooms = useApiQuery(roomRoutes.listRooms, {}, { enabled: canRejoin }).data?.rooms
-  const recentRoom = recentRooms?.find(room => room.id === roomId && room.state === 'open')
 
-  useEffect(() => {
-    if (isFocused && userId && connection.store.getState().roomId !== roomId) {
-      connection.followRoom(roomId)
-    }
-  }, [connection, isFocused, roomId, userId])
   useEffect(() => subscribeToRoomAlerts(client, roomId), [client, roomId])
 
   function getStatus(): RoomScreenState['status'] {
@@ -91,7 +66,7 @@ export function useRoomScreen({ roomId, isFocused = true }: RoomScreenOptions): 
   return {
     status,
     deniedMessage: accessError && translateError(translate, new RefusalError(accessError)),
-    rejoinCode: canRejoin && recentRoom ? recentRoom.code : null,
+    rejoinCode,
     connectionBanner: isReconnecting ? translate('common.reconnecting') : null,
     roomName,
     roomCode,

@@ -1,16 +1,24 @@
-import { isEqual, noop } from 'es-toolkit'
+import { isEqual, Mutex } from 'es-toolkit'
 import type * as z from 'zod/mini'
 import { accountRoutes, type Session, type User } from '../../shared/protocol/accounts'
 import { hasErrorCode } from '../../shared/protocol/errors'
 import type { Route } from '../../shared/protocol/route'
-import { sendApiRequest } from '../connection/api-client'
+import { sendApiRequest, type ApiCredentials } from '../connection/api-client'
 import type { ClientPlatform } from '../platform'
-import { readPreference, writePreference } from '../preferences'
+import { writePreference } from '../preferences'
+import { runExclusive } from '../run-exclusive'
 import { Store } from '../store'
+import { deleteStoredSession, readStoredSession, writeStoredSession } from './stored-session'
 
-/** Owns the session and its stored copy. A storage failure leaves a session that lasts until exit. */
+interface SessionRoute extends Route {
+  output: z.ZodMiniType<Session>
+}
+
+/** Owns the session and its stored copy. */
 export class SessionManager {
   readonly store = new Store<{ session: Session | null }>({ session: null })
+  /** Sign-in revokes a guest's token before it responds; that refusal must wait for the new one. */
+  private readonly mutex = new Mutex()
 
   constructor(private readonly platform: ClientPlatform) {}
 
@@ -23,44 +31,58 @@ export class SessionManager {
     route: Definition,
     input: z.input<Definition['input']>
   ): Promise<z.output<Definition['output']>> {
-    const token = this.getSession()?.token
+    const credentials = this.getCredentials()
     try {
-      return await sendApiRequest({ serverUrl: this.platform.serverUrl, token }, route, input)
+      return await sendApiRequest(credentials, route, input)
     } catch (error) {
-      if (token && hasErrorCode(error, 'unauthorized')) await this.handleRefusedToken(token)
+      if (credentials.token && hasErrorCode(error, 'unauthorized')) {
+        await this.handleRefusedToken(credentials.token)
+      }
       throw error
     }
   }
 
-  /** Adopts the stored session, which another browser tab may have replaced. Works offline. */
-  async restoreSession(): Promise<void> {
-    const { serverUrl, tokenStorage, preferenceStorage } = this.platform
-    const previousToken = this.getSession()?.token
-    const token = await tokenStorage.readToken().catch(() => null)
-    if (token === null || token === previousToken) return
-
-    // The iOS keychain survives a reinstallation, while the stored user does not.
-    const user =
-      (await readPreference(preferenceStorage, 'user')) ??
-      (await sendApiRequest({ serverUrl, token }, accountRoutes.getAccount, {}).catch(() => null))
-        ?.user
-    if (user && this.getSession()?.token === previousToken) {
-      this.store.updateState({ session: { token, user } })
-    }
+  /**
+   * Starts the session that `route` returns. The request carries a guest's token, so the server
+   * transfers that guest's memberships and songs.
+   */
+  createSession<Definition extends SessionRoute>(
+    route: Definition,
+    input: z.input<Definition['input']>
+  ): Promise<z.output<Definition['output']>> {
+    return runExclusive(this.mutex, async () => {
+      const response = await sendApiRequest(this.getCredentials(), route, input)
+      await this.startSession(response)
+      return response
+    })
   }
 
   async startSession({ token, user }: Session): Promise<void> {
-    await writePreference(this.platform.preferenceStorage, 'user', user)
-    await this.platform.tokenStorage.writeToken(token).catch(noop)
+    await writeStoredSession(this.platform, { token, user })
     this.store.updateState({ session: { token, user } })
   }
 
-  /** Forgets the session on this device; it does not revoke the token. */
-  async clearSession(): Promise<void> {
-    await this.platform.tokenStorage.deleteToken().catch(noop)
-    await writePreference(this.platform.preferenceStorage, 'user', null)
-    await writePreference(this.platform.preferenceStorage, 'recentRooms', null)
-    this.store.updateState({ session: null })
+  /** Adopts the stored session, which another browser tab may have replaced. Works offline. */
+  restoreSession(): Promise<void> {
+    return runExclusive(this.mutex, async () => {
+      const session = await readStoredSession(this.platform)
+      if (session && session.token !== this.getSession()?.token) this.store.updateState({ session })
+    })
+  }
+
+  /** Forgets the session on this device if `token` is still its token. It revokes nothing. */
+  clearSession(token = this.getSession()?.token): Promise<void> {
+    return runExclusive(this.mutex, async () => {
+      if (token !== this.getSession()?.token) return
+      await deleteStoredSession(this.platform)
+      this.store.updateState({ session: null })
+    })
+  }
+
+  /** The token may have been revoked by a sign-in in another tab, which stored a new one. */
+  async handleRefusedToken(token: string): Promise<void> {
+    await this.restoreSession()
+    await this.clearSession(token)
   }
 
   /** Stores a newer copy of the session's user, such as after a rename or a purchase. */
@@ -78,9 +100,7 @@ export class SessionManager {
     if (account) await this.updateUser(account.user)
   }
 
-  /** A guest's token is revoked when they sign in, possibly in another tab that stored a new one. */
-  async handleRefusedToken(token: string): Promise<void> {
-    await this.restoreSession()
-    if (this.getSession()?.token === token) await this.clearSession()
+  private getCredentials(): ApiCredentials {
+    return { serverUrl: this.platform.serverUrl, token: this.getSession()?.token }
   }
 }

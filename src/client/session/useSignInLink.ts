@@ -21,9 +21,7 @@ export interface SignInLink {
 export function useSignInLink({ signInToken, onSignedIn }: SignInLinkOptions): SignInLink {
   const { sessions } = useClient()
   const signInTask = useAsyncTask(async () => {
-    // The request carries a guest's token, so the server transfers their memberships and songs.
-    const session = await sessions.sendRequest(accountRoutes.createEmailSession, { signInToken })
-    await sessions.startSession(session)
+    const session = await sessions.createSession(accountRoutes.createEmailSession, { signInToken })
     onSignedIn(session.returnPath || '/')
   })
 

@@ -1,12 +1,10 @@
 import { useState } from 'react'
-import { hasPremium } from '../../shared/protocol/accounts'
 import { confirmDestructiveAction } from '../confirm-action'
 import { useAsyncTask } from '../forms/useAsyncTask'
 import { useTranslate } from '../i18n/useTranslate'
 import { useMembers, type MemberRow, type Members } from '../members/useMembers'
 import { sendCommand } from '../room/send-command'
 import { usePermission, useSnapshot } from '../room/useSnapshot'
-import { useUser } from '../session/useUser'
 import { useClient } from '../useClient'
 import {
   createQueueRuleControls,
@@ -36,7 +34,6 @@ export interface HostSettings extends QueueRuleControls, PasswordSetting {
 export function useHostSettings({ onUpgrade }: { onUpgrade: () => void }): HostSettings | null {
   const client = useClient()
   const translate = useTranslate()
-  const user = useUser()
   const canConfigure = usePermission('configureRoom')
   const room = useSnapshot(snapshot => snapshot.room)
   const { rows, runMemberAction, isDisabled } = useMembers()
@@ -59,12 +56,12 @@ export function useHostSettings({ onUpgrade }: { onUpgrade: () => void }): HostS
     setPendingChanges(allChanges => allChanges.filter(candidate => candidate !== changes))
   }
 
-  if (!room || !user || !canConfigure) return null
+  if (!room || !canConfigure) return null
   const settings = pendingChanges.reduce<typeof room>(
     (merged, changes) => ({ ...merged, ...changes }),
     room
   )
-  const needsPremiumForScoring = !hasPremium(user)
+  const needsPremiumForScoring = room.maxMembers !== null
   return {
     ...createQueueRuleControls(translate, settings, changeSettings),
     ...passwordSetting,
