@@ -36,6 +36,11 @@ export class RateLimit {
     }
   }
 
+  /** Returns one counted use to `key`. */
+  async refundPoint(key: string): Promise<void> {
+    await this.limiter.reward(key)
+  }
+
   /** Throws a refusal when `key` has no use left, without counting one. */
   async assertPointAvailable(key: string): Promise<void> {
     const usage = await this.limiter.get(key)

@@ -1,0 +1,27 @@
+import { systemRoutes } from '../../shared/protocol/system'
+import type { IdentityVerifier } from '../auth/identity-verifier'
+import type { ServerContext } from '../context'
+
+interface SystemDependencies {
+  identityVerifier: IdentityVerifier
+  playerScriptUrl: string
+}
+
+export function addSystemRoutes(
+  { api, config, sequelize }: ServerContext,
+  { identityVerifier, playerScriptUrl }: SystemDependencies
+): void {
+  api.addRoute(systemRoutes.getHealth, async () => {
+    await sequelize.authenticate()
+    return { status: 'ok' as const }
+  })
+
+  api.addRoute(systemRoutes.getConfig, async () => ({
+    publicUrl: config.PUBLIC_URL,
+    playerScriptUrl,
+    castAppId: config.CAST_APP_ID ?? null,
+    hasAppleSignIn: identityVerifier.hasAppleSignIn,
+    googleWebClientId: identityVerifier.googleWebClientId,
+    contactEmail: config.CONTACT_EMAIL ?? null
+  }))
+}
