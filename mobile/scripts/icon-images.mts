@@ -23,7 +23,6 @@ const ANDROID_LAUNCH_MARK = { width: 288, height: 288, markSize: 144, background
 const TV_BANNER = { width: 160, height: 90, markSize: 42, background: 'rectangle' } as const
 const IOS_ICON = { width: 1024, height: 1024, markSize: 800, background: 'rectangle' } as const
 const IOS_LAUNCH_MARK = { width: 144, height: 144, markSize: 144, background: 'none' } as const
-const APP_MARK = { width: 96, height: 96, markSize: 96, background: 'none' } as const
 
 export const ICON_IMAGES: IconImage[] = [
   ...Object.entries(SCALE_BY_DENSITY).flatMap(([density, scale]) => {
@@ -46,8 +45,5 @@ export const ICON_IMAGES: IconImage[] = [
   },
   { ...IOS_ICON, scale: 1, path: `${IOS_ASSETS}/AppIcon.appiconset/AppIcon.png` },
   { ...IOS_LAUNCH_MARK, scale: 2, path: `${IOS_ASSETS}/LaunchMark.imageset/LaunchMark@2x.png` },
-  { ...IOS_LAUNCH_MARK, scale: 3, path: `${IOS_ASSETS}/LaunchMark.imageset/LaunchMark@3x.png` },
-  { ...APP_MARK, scale: 1, path: 'mobile/assets/images/mark.png' },
-  { ...APP_MARK, scale: 2, path: 'mobile/assets/images/mark@2x.png' },
-  { ...APP_MARK, scale: 3, path: 'mobile/assets/images/mark@3x.png' }
+  { ...IOS_LAUNCH_MARK, scale: 3, path: `${IOS_ASSETS}/LaunchMark.imageset/LaunchMark@3x.png` }
 ]

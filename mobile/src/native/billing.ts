@@ -1,4 +1,5 @@
 import type { ProductId, Receipt, StoreName } from '../../../src/shared/protocol/billing'
+import { hasErrorCode } from '../../../src/shared/protocol/errors'
 
 export interface Product {
   productId: ProductId
@@ -38,14 +39,22 @@ export interface Billing {
 }
 
 /**
- * Finishes `transaction` only after `verifyReceipt` has stored it on the server. After a
- * rejection the transaction stays in `getUnfinishedTransactions`, so a payment is never lost.
+ * Finishes `transaction` only after `verifyReceipt` has stored it on the server. Until then it
+ * stays in `getUnfinishedTransactions`, so a payment is never lost.
  */
 export async function redeemTransaction(
   billing: Billing,
   transaction: StoreTransaction,
   verifyReceipt: (receipt: Receipt) => Promise<unknown>
 ): Promise<void> {
-  await verifyReceipt(transaction.receipt)
+  try {
+    await verifyReceipt(transaction.receipt)
+  } catch (error) {
+    // The server stores these before it refuses. Unfinished, they would be redelivered forever.
+    if (hasErrorCode(error, 'purchaseExpired', 'purchaseRevoked')) {
+      await billing.finishTransaction(transaction)
+    }
+    throw error
+  }
   await billing.finishTransaction(transaction)
 }
