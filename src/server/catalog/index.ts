@@ -1,7 +1,23 @@
-// PLACEHOLDER: the owner replaces this file.
-export function createCatalog(_dependencies: unknown): any {
+import type { PeriodicJob } from '../job-scheduler'
+import type { Logger } from '../logger'
+import { createCatalogContext, type CatalogDependencies } from './catalog-context'
+import { CatalogVideoSearch } from './catalog-video-search'
+import { createMaintenanceJob } from './maintenance-job'
+import type { VideoCopyStore } from './video-copy-store'
+import type { VideoSearch } from './video-search'
+
+export interface Catalog {
+  videoSearch: VideoSearch
+  createMaintenanceJob(copyStores: VideoCopyStore[]): PeriodicJob
+}
+
+export function createCatalog({
+  logger,
+  ...dependencies
+}: CatalogDependencies & { logger: Logger }): Catalog {
+  const context = createCatalogContext(dependencies)
   return {
-    videoSearch: {},
-    createMaintenanceJob: () => ({ name: 'catalog', intervalMs: 60000, run: async () => {} })
+    videoSearch: new CatalogVideoSearch(context, logger),
+    createMaintenanceJob: copyStores => createMaintenanceJob(context, copyStores, logger)
   }
 }

@@ -1,4 +1,5 @@
 import { createRefusal } from '../../../shared/protocol/errors'
+import { KARAOKE_KEYWORD } from '../../../shared/search-query'
 
 const VIDEO_ID_PATTERN = /^[\w-]{11}$/
 const YOUTUBE_URL_PATTERN =
@@ -35,4 +36,10 @@ export function parseVideoLink(text: string): string {
   const videoId = reference?.match(/^[\w-]+/)?.[0]
   if (!videoId || !isVideoId(videoId)) throw createRefusal('invalidVideoLink')
   return videoId
+}
+
+/** Returns the query's only word, apart from "karaoke", when it has the form of a video id. */
+export function findBareVideoId(query: string): string | undefined {
+  const text = query.replace(new RegExp(` ${KARAOKE_KEYWORD}$`), '')
+  return isVideoId(text) ? text : undefined
 }

@@ -1,0 +1,106 @@
+import { difference } from 'es-toolkit'
+import type { CatalogContext } from '../catalog-context'
+import { runUnlessLocked } from '../locks'
+import type { YoutubeClient } from '../youtube/youtube-client'
+import { hasErrorKind, YoutubeError } from '../youtube/youtube-error'
+import type { Source } from './source'
+import { fetchSourcePage } from './source-pages'
+import { FIRST_PAGE_STATE, type StoredSource } from './source-store'
+
+export interface PageCounts {
+  addedCount: number
+  knownCount: number
+  unplayableCount: number
+}
+
+export type ImportEvent = { source: StoredSource } & (
+  | { type: 'page'; pageNumber: number; counts: PageCounts }
+  | { type: 'completed' | 'upToDate' }
+  /** Another process is importing the source. */
+  | { type: 'locked' }
+  | { type: 'failed'; error: YoutubeError }
+)
+
+/** Imports sources page by page. A later run, in any process, resumes at the first unsaved page. */
+export class Importer {
+  constructor(
+    private readonly context: CatalogContext,
+    private readonly youtube: YoutubeClient,
+    private readonly reportEvent: (event: ImportEvent) => void | Promise<void>
+  ) {}
+
+  /** Imports the sources that are due. Stops at a failure that the remaining sources would share. */
+  async importSources(sources: StoredSource[]): Promise<void> {
+    let hasSearchQuota = true
+    for (const source of sources) {
+      if (source.kind === 'query' && !hasSearchQuota) continue
+      try {
+        await this.importSource(source)
+      } catch (error) {
+        if (!(error instanceof YoutubeError)) throw error
+        await this.reportEvent({ type: 'failed', source, error })
+        if (error.kind === 'notFound') await this.handleMissingSource(source)
+        else if (error.kind === 'quotaExceeded' && source.kind === 'query') hasSearchQuota = false
+        else return
+      }
+    }
+  }
+
+  private async importSource(source: StoredSource): Promise<void> {
+    const { sequelize, sources } = this.context
+    const hasRun = await runUnlessLocked(sequelize, `catalog-source:${source.id}`, async () => {
+      // Another process may have advanced the source since it was listed.
+      const currentSource = await sources.findSource(source.id)
+      if (!currentSource || !sources.isDue(currentSource)) {
+        return this.reportEvent({ type: 'upToDate', source })
+      }
+      await sources.updateSource(currentSource, { attemptedAt: this.getDate() })
+      await this.runPass(currentSource).catch(async error => {
+        if (!hasErrorKind(error, 'invalidPageToken')) throw error
+        await this.runPass(await sources.updateSource(currentSource, FIRST_PAGE_STATE))
+      })
+      await this.reportEvent({ type: 'completed', source })
+    })
+    if (!hasRun) await this.reportEvent({ type: 'locked', source })
+  }
+
+  private async runPass(initialSource: StoredSource): Promise<void> {
+    let source = initialSource
+    do {
+      const { videoIds, nextPageToken, playlistId } = await fetchSourcePage(this.youtube, source)
+      const counts = await this.importVideos(videoIds, source)
+      const pageNumber = source.pageCount + 1
+      const firstVideoId = source.firstVideoId ?? videoIds[0] ?? null
+      const progress = nextPageToken
+        ? { pageToken: nextPageToken, pageCount: pageNumber, firstVideoId }
+        : { ...FIRST_PAGE_STATE, stopVideoId: firstVideoId, completedAt: this.getDate() }
+      source = await this.context.sources.updateSource(source, { ...progress, playlistId })
+      await this.reportEvent({ type: 'page', source, pageNumber, counts })
+    } while (source.pageToken)
+  }
+
+  private async importVideos(videoIds: string[], { genre }: Source): Promise<PageCounts> {
+    const { videos } = this.context
+    const knownVideos = await videos.findVideos(videoIds)
+    const knownVideoIds = knownVideos.map(video => video.videoId)
+    const newVideoIds = difference(videoIds, knownVideoIds)
+    const newVideos = await this.youtube.fetchPlayableVideos(newVideoIds)
+    await videos.saveVideos(genre ? [...knownVideos, ...newVideos] : newVideos, genre)
+    return {
+      addedCount: newVideos.length,
+      knownCount: knownVideos.length,
+      unplayableCount: newVideoIds.length - newVideos.length
+    }
+  }
+
+  /** Forgets a source that was never found. One that has disappeared is tried again in a day. */
+  private async handleMissingSource(source: StoredSource): Promise<void> {
+    const { sources } = this.context
+    if (source.completedAt) await sources.updateSource(source, { completedAt: this.getDate() })
+    else await sources.deleteSource(source.id)
+  }
+
+  private getDate(): Date {
+    return new Date(this.context.clock.getTime())
+  }
+}
