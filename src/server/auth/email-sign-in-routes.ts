@@ -3,7 +3,7 @@ import { accountRoutes } from '../../shared/protocol/accounts'
 import { createRefusal } from '../../shared/protocol/errors'
 import type { AuthContext } from './auth-context'
 import { selectDisplayName } from './display-name'
-import { createFailureHandler } from './external-service'
+import { convertServiceError } from './external-service'
 import { completeSignIn, getGuestName } from './sign-in'
 import { createSignInEmail } from './sign-in-email'
 
@@ -21,7 +21,10 @@ export function addEmailSignInRoutes(context: AuthContext): void {
     })
     await mailer
       .sendMail(createSignInEmail(email, createSignInUrl(config.PUBLIC_URL, token), language))
-      .catch(createFailureHandler(logger, 'emailUnavailable'))
+      .catch(async error => {
+        await rateLimits.signInEmailsPerAddress.refundPoint(email)
+        throw convertServiceError(error, 'emailUnavailable', logger)
+      })
     return {}
   })
 

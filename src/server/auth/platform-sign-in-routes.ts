@@ -3,7 +3,7 @@ import { createRefusal } from '../../shared/protocol/errors'
 import { hashToken } from '../tokens'
 import type { AuthContext } from './auth-context'
 import { selectDisplayName } from './display-name'
-import { createFailureHandler } from './external-service'
+import { convertServiceError } from './external-service'
 import type { Identity } from './identity-token'
 import type { AuthenticatedSession } from './session-store'
 import { completeSignIn, getGuestName } from './sign-in'
@@ -17,9 +17,9 @@ export function addPlatformSignInRoutes(context: AuthContext): void {
     ipAddress: string
   ): Promise<Identity> {
     await rateLimits.registrationsPerIpAddress.consumePoint(ipAddress)
-    return identityVerifier
-      .verifyIdentity(provider, identityToken)
-      .catch(createFailureHandler(logger, 'signInProviderUnavailable'))
+    return identityVerifier.verifyIdentity(provider, identityToken).catch(error => {
+      throw convertServiceError(error, 'signInProviderUnavailable', logger)
+    })
   }
 
   function findOrCreateAccount(

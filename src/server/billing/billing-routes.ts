@@ -1,0 +1,48 @@
+import { billingRoutes, STORE_NAMES, type Receipt } from '../../shared/protocol/billing'
+import { createRefusal, hasErrorCode } from '../../shared/protocol/errors'
+import { convertServiceError } from '../auth/external-service'
+import { applyPurchaseState, findBuyerId } from './apply-purchase'
+import type { BillingContext } from './billing-context'
+import { computeExpiryTime } from './entitlement'
+import type { VerifiedPurchase } from './receipt-verifier'
+
+export function addBillingRoutes(context: BillingContext): void {
+  const { api, clock, logger, purchases, rateLimits, receiptVerifier, sessions } = context
+
+  /** Limits invalid receipts, because each one can spend the store's API quota. */
+  async function verifyReceipt(receipt: Receipt, userId: string): Promise<VerifiedPurchase> {
+    const storeVerifier = receiptVerifier[receipt.store]
+    if (!storeVerifier) throw createRefusal('storeNotConfigured')
+    const rateLimitKey = `receipt:${userId}`
+    await rateLimits.failedAttemptsPerToken.assertPointAvailable(rateLimitKey)
+    return storeVerifier.verifyReceipt(receipt).catch(async error => {
+      if (hasErrorCode(error, 'receiptInvalid')) {
+        await rateLimits.failedAttemptsPerToken.consumePoint(rateLimitKey)
+      }
+      throw convertServiceError(error, 'storeUnavailable', logger)
+    })
+  }
+
+  api.addRoute(billingRoutes.listStores, async () => ({
+    stores: STORE_NAMES.filter(store => receiptVerifier[store])
+  }))
+
+  api.addRoute(billingRoutes.verifyPurchase, async ({ input, session }) => {
+    const userId = session.user.id
+    const verifiedAt = clock.getTime()
+    const purchase = await verifyReceipt(input, userId)
+    if (purchase.status === 'pending') throw createRefusal('purchasePending')
+
+    const buyerId = (await findBuyerId(context, purchase)) ?? userId
+    const row = await purchases.findOrCreatePurchase(purchase, buyerId, verifiedAt)
+    const ownerId = await applyPurchaseState(context, row, purchase, verifiedAt)
+    if (ownerId !== userId) throw createRefusal('purchaseOwnedByOtherAccount')
+    if (purchase.status === 'revoked') throw createRefusal('purchaseRevoked')
+    const expiresAt = computeExpiryTime(purchase, verifiedAt)
+    if (expiresAt !== null && expiresAt <= verifiedAt) throw createRefusal('purchaseExpired')
+
+    const user = await sessions.findUser(userId)
+    if (!user) throw createRefusal('unauthorized')
+    return { user }
+  })
+}

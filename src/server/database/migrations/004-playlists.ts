@@ -1,0 +1,56 @@
+import { DataTypes } from 'sequelize'
+import { USER_ID_COLUMN } from './001-accounts'
+import { ID_TYPE, TABLE_OPTIONS, TIMESTAMP_TYPE, type Migration } from './definitions'
+
+const PLAYLIST_ID_COLUMN = {
+  type: ID_TYPE,
+  allowNull: false,
+  references: { model: 'playlists', key: 'id' },
+  onDelete: 'CASCADE'
+}
+
+export const playlistsMigration: Migration = {
+  name: '004-playlists',
+  async up({ context: queryInterface }) {
+    await queryInterface.createTable(
+      'playlists',
+      {
+        id: { type: ID_TYPE, primaryKey: true },
+        ownerId: USER_ID_COLUMN,
+        name: { type: DataTypes.STRING(40), allowNull: false },
+        // Unicode normalization expands one character to at most 18.
+        searchName: { type: DataTypes.STRING(40 * 18), allowNull: false },
+        isPublic: { type: DataTypes.BOOLEAN, allowNull: false },
+        followerCount: { type: DataTypes.INTEGER, allowNull: false },
+        updatedAt: { type: TIMESTAMP_TYPE, allowNull: false }
+      },
+      TABLE_OPTIONS
+    )
+    await queryInterface.addIndex('playlists', ['isPublic', 'followerCount', 'updatedAt', 'id'])
+
+    await queryInterface.createTable(
+      'playlist_songs',
+      {
+        id: { type: ID_TYPE, primaryKey: true },
+        playlistId: PLAYLIST_ID_COLUMN,
+        position: { type: DataTypes.INTEGER, allowNull: false },
+        videoId: { type: DataTypes.STRING(64), allowNull: false },
+        title: { type: DataTypes.STRING(255), allowNull: false },
+        durationSec: { type: DataTypes.INTEGER, allowNull: false },
+        thumbUrl: { type: DataTypes.STRING(255), allowNull: false }
+      },
+      TABLE_OPTIONS
+    )
+    await queryInterface.addIndex('playlist_songs', ['videoId'])
+
+    await queryInterface.createTable(
+      'follows',
+      {
+        userId: { ...USER_ID_COLUMN, primaryKey: true },
+        playlistId: { ...PLAYLIST_ID_COLUMN, primaryKey: true },
+        createdAt: { type: TIMESTAMP_TYPE, allowNull: false }
+      },
+      TABLE_OPTIONS
+    )
+  }
+}
