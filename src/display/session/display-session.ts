@@ -9,7 +9,7 @@ import { loadCredentials, saveCredentials, type DisplayCredentials } from './cre
 import type { Device } from './device'
 import { INITIAL_SESSION_STATE } from './session-state'
 
-const RECAP_DURATION_MS = 15_000
+export const RECAP_DURATION_MS = 15_000
 
 interface SessionOptions {
   serverUrl: string
