@@ -1,0 +1,15 @@
+import { createContext, useContext } from 'react'
+import type { Billing } from '../native/billing'
+
+/** The services that only the phone app has. The entry point hands them to `App`. */
+export interface Services {
+  billing: Billing
+}
+
+export const ServicesContext = createContext<Services | null>(null)
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext)
+  if (!services) throw new Error('useServices requires a ServicesContext ancestor')
+  return services
+}
