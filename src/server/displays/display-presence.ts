@@ -1,4 +1,5 @@
 import { getActorChannel } from '../realtime/channels'
+import { PING_TIMEOUT_MS } from '../realtime/socket-server'
 import type { ClientSocket } from '../realtime/socket-types'
 import { changeDisplayConnection } from '../rooms/commands/display-commands'
 import { KeyedMutex } from '../rooms/keyed-mutex'
@@ -24,9 +25,10 @@ export class DisplayPresence {
     this.socketsByDisplayId.set(actor.id, socket)
     olderSockets.disconnectSockets()
 
-    socket.on('disconnect', () => {
+    socket.on('disconnect', reason => {
       if (this.socketsByDisplayId.get(actor.id) === socket) this.socketsByDisplayId.delete(actor.id)
-      tasks.trackTask(this.recordDisconnection(actor.id, socket.id, clock.getTime()))
+      const disconnectedAt = clock.getTime() - (reason === 'ping timeout' ? PING_TIMEOUT_MS : 0)
+      tasks.trackTask(this.recordDisconnection(actor.id, socket.id, disconnectedAt))
     })
   }
 

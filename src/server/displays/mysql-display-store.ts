@@ -62,7 +62,10 @@ export function createMysqlDisplayStore(pool: SqlExecutor): DisplayStore {
 
     async renewPresence(displayIds, now) {
       if (displayIds.length === 0) return
-      await pool.updateRows('displays', { lastSeen: now }, { id: displayIds })
+      await pool.runStatement('UPDATE displays SET lastSeen = :now WHERE id IN (:displayIds)', {
+        now,
+        displayIds
+      })
     },
 
     async listOfflineDisplayIds(displayIds) {

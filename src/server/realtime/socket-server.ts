@@ -2,6 +2,7 @@ import type { Server as HttpServer } from 'node:http'
 import { createAdapter } from '@socket.io/redis-adapter'
 import type { Redis } from 'ioredis'
 import { Server } from 'socket.io'
+import { PRIMARY_FAILOVER_TIMEOUT_MS, SECOND_MS } from '../../shared/limits'
 import type { ServerContext } from '../context'
 import type { Logger } from '../logger'
 import type { SocketServer } from './socket-types'
@@ -10,6 +11,9 @@ import type { SocketServer } from './socket-types'
 const MAX_FRAME_BYTES = 1024 * 1024
 /** How long an HTTP request in progress may continue during shutdown. */
 const HTTP_DRAIN_TIMEOUT_MS = 3000
+const PING_INTERVAL_MS = 10 * SECOND_MS
+/** A display that loses power closes no connection, so its failover starts with this timeout. */
+export const PING_TIMEOUT_MS = PRIMARY_FAILOVER_TIMEOUT_MS
 
 interface SocketServerHandle {
   io: SocketServer
@@ -42,7 +46,9 @@ export async function createSocketServer(
 ): Promise<SocketServerHandle> {
   const io: SocketServer = new Server(httpServer, {
     serveClient: false,
-    maxHttpBufferSize: MAX_FRAME_BYTES
+    maxHttpBufferSize: MAX_FRAME_BYTES,
+    pingInterval: PING_INTERVAL_MS,
+    pingTimeout: PING_TIMEOUT_MS
   })
   const adapterClients: Redis[] = []
   if (redis) {

@@ -117,7 +117,11 @@ export function createMysqlRoomStore(sequelize: Sequelize): RoomStore {
     },
 
     async renewHostPresence(roomIds, now) {
-      if (roomIds.length > 0) await pool.updateRows('rooms', { hostLastSeen: now }, { id: roomIds })
+      if (roomIds.length === 0) return
+      await pool.runStatement('UPDATE rooms SET hostLastSeen = :now WHERE id IN (:roomIds)', {
+        now,
+        roomIds
+      })
     },
 
     listDueRooms: (now, hostSeenCutoff) =>

@@ -32,8 +32,19 @@ export class SqlExecutor {
     await this.sequelize.getQueryInterface().bulkInsert(tableName, rows, options)
   }
 
-  /** Returns the number of rows whose values changed. */
-  async updateRows(tableName: string, values: object, where: WhereOptions): Promise<number> {
+  async runStatement(sql: string, replacements: Replacements): Promise<void> {
+    await this.sequelize.query(sql, { replacements, transaction: this.transaction })
+  }
+
+  /**
+   * Returns the number of rows whose values changed. `where` holds no list: Sequelize would
+   * prepare a statement for each distinct list, up to MySQL's `max_prepared_stmt_count`.
+   */
+  async updateRows(
+    tableName: string,
+    values: object,
+    where: Record<string, string | number | null>
+  ): Promise<number> {
     const options: QueryOptions = { transaction: this.transaction, type: QueryTypes.BULKUPDATE }
     return Number(
       await this.sequelize.getQueryInterface().bulkUpdate(tableName, values, where, options)

@@ -31,7 +31,7 @@ export function findAddResult(
 function requireCapacity({ room, entries }: RoomState, userId: string): number {
   const limit = room.perPersonLimit ?? Infinity
   const userCapacity = limit - entries.countActiveEntries(userId)
-  const queueCapacity = MAX_WAITING_ENTRY_COUNT - entries.waitingCount
+  const queueCapacity = MAX_WAITING_ENTRY_COUNT - entries.waiting.rows.length
   if (userCapacity <= 0) throw createRefusal('limitReached', { limit })
   if (queueCapacity <= 0) throw createRefusal('queueFull', { limit: MAX_WAITING_ENTRY_COUNT })
   return Math.min(userCapacity, queueCapacity)

@@ -1,5 +1,5 @@
 import { createRefusal } from '../../../shared/protocol/errors'
-import { compareByPosition, isWaitingEntry } from '../../../shared/room/entries'
+import { isWaitingEntry } from '../../../shared/room/entries'
 import { requirePermission } from '../authorization'
 import type { RoomDraft } from '../state/room-draft'
 import type { StoredEntry } from '../state/stored-rows'
@@ -11,24 +11,43 @@ const MIN_POSITION_GAP = 1e-6
 
 type ReorderInput = RequestInput<'entry:reorder'> & { actorHasPremium: boolean }
 
-function findTargetIndex(otherEntries: StoredEntry[], input: ReorderInput): number {
+/** The index of the waiting entry that will follow the moved entry. */
+function findTargetIndex(draft: RoomDraft, input: ReorderInput): number {
+  const { waiting } = draft.committedState.entries
   if ('toTop' in input) return 0
-  if (input.beforeEntryId === null) return otherEntries.length
-  const index = otherEntries.findIndex(entry => entry.id === input.beforeEntryId)
-  if (index === -1) throw createRefusal('entryNotFound')
-  return index
+  if (input.beforeEntryId === null) return waiting.rows.length
+  const nextEntry = requireEntry(draft, input.beforeEntryId)
+  if (!isWaitingEntry(nextEntry)) throw createRefusal('entryNotFound')
+  return waiting.findIndex(nextEntry)
 }
 
-/** Returns null when the gap between the two neighbours is too small to divide. */
-function computePosition(previousEntry?: StoredEntry, nextEntry?: StoredEntry): number | null {
-  if (!nextEntry) return (previousEntry?.position ?? 0) + 1
-  if (!previousEntry) return nextEntry.position - 1
-  const midpoint = (previousEntry.position + nextEntry.position) / 2
-  return midpoint - previousEntry.position < MIN_POSITION_GAP ? null : midpoint
-}
+/**
+ * Positions `entry` between `lowerPosition` and the waiting entry at `targetIndex`. When that gap
+ * is too small, the following entries are respaced with it. A longer run requires a wider gap,
+ * so that long runs are rarely rewritten.
+ */
+function insertEntry(
+  draft: RoomDraft,
+  entry: StoredEntry,
+  lowerPosition: number,
+  targetIndex: number
+): void {
+  const { rows } = draft.committedState.entries.waiting
+  const movedEntries = new Set([entry])
+  const computeGap = (nextEntry?: StoredEntry): number =>
+    nextEntry ? (nextEntry.position - lowerPosition) / (movedEntries.size + 1) : 1
 
-function renumberEntries(draft: RoomDraft, orderedEntries: StoredEntry[]): void {
-  orderedEntries.forEach((entry, index) => draft.entries.putRow({ ...entry, position: index + 1 }))
+  let nextIndex = targetIndex
+  let nextEntry = rows[nextIndex]
+  while (nextEntry && computeGap(nextEntry) < MIN_POSITION_GAP * movedEntries.size ** 2) {
+    movedEntries.add(nextEntry)
+    nextIndex += 1
+    nextEntry = rows[nextIndex]
+  }
+  const gap = computeGap(nextEntry)
+  for (const [index, movedEntry] of [...movedEntries].entries()) {
+    draft.entries.putRow({ ...movedEntry, position: lowerPosition + gap * (index + 1) })
+  }
 }
 
 export const reorderEntry = defineCommand('queue:update', (draft, input: ReorderInput) => {
@@ -36,13 +55,11 @@ export const reorderEntry = defineCommand('queue:update', (draft, input: Reorder
   if ('toTop' in input && !input.actorHasPremium) throw createRefusal('premiumRequired')
   const entry = requireEntry(draft, input.entryId)
   if (!isWaitingEntry(entry)) return
-  if ('beforeEntryId' in input && input.beforeEntryId === entry.id) return
 
-  const waitingEntries = draft.entries.listRows().filter(isWaitingEntry).sort(compareByPosition)
-  const otherEntries = waitingEntries.filter(({ id }) => id !== entry.id)
-  const index = findTargetIndex(otherEntries, input)
-  if (waitingEntries[index] === entry) return
-  const position = computePosition(otherEntries[index - 1], otherEntries[index])
-  if (position === null) renumberEntries(draft, otherEntries.toSpliced(index, 0, entry))
-  else draft.entries.putRow({ ...entry, position })
+  const { waiting, minPosition } = draft.committedState.entries
+  const targetIndex = findTargetIndex(draft, input)
+  const previousEntry = waiting.rows[targetIndex - 1]
+  if (previousEntry === entry || waiting.rows[targetIndex] === entry) return
+  if (previousEntry) insertEntry(draft, entry, previousEntry.position, targetIndex)
+  else draft.entries.putRow({ ...entry, position: minPosition - 1 })
 })

@@ -33,9 +33,11 @@ function recordPlayerFault(draft: RoomDraft, report: Report): void {
 /** The result is the id of the video that the report made unavailable; otherwise null. */
 export const reportPlayback = defineCommand('room:update', (draft, report: Report) => {
   requirePermission(draft, report.actor, 'reportPlayback')
-  const { tvDeviceId, attemptId, phase } = draft.room
+  const { tvDeviceId, attemptId, phase, pauseReason } = draft.room
   const entry = draft.findPlayingEntry()
   if (!entry || report.actor.id !== tvDeviceId || report.attemptId !== attemptId) return null
+  // A broken display also fails to cue the entry that this pause holds.
+  if (report.state === 'error' && pauseReason === 'repeatedUnavailable') return null
 
   if (report.state === 'playing') {
     recordProgress(draft, report)

@@ -1,28 +1,37 @@
 import { isActiveEntry, isWaitingEntry } from '../../../shared/room/entries'
+import { SortedEntries } from './sorted-entries'
 import type { StoredEntry } from './stored-rows'
 
-/** A room's entries, with the lookups and counters that keep the cost of an add constant. */
+interface UserEntries {
+  ids: Set<string>
+  activeCount: number
+  queued: SortedEntries
+}
+
+/** A room's entries, with the indexes that let a command avoid scanning the queue. */
 export class EntryIndex {
   readonly byId = new Map<string, StoredEntry>()
-  /** The number of pending and queued entries. */
-  waitingCount = 0
-  queuedCount = 0
-  /** No entry has a greater `position`. */
+  /** Keyed by `addedBy`. */
+  readonly byUserId = new Map<string, UserEntries>()
+  /** The pending and queued entries. */
+  readonly waiting = new SortedEntries()
+  /** Every entry's `position` is within these bounds. */
+  minPosition = 0
   maxPosition = 0
-  private readonly activeCountByUserId = new Map<string, number>()
   private readonly entryIdsByRequestId = new Map<string, string[]>()
 
   putEntry(entry: StoredEntry): void {
     const previousEntry = this.byId.get(entry.id)
-    if (previousEntry) this.adjustCounters(previousEntry, -1)
+    if (previousEntry) this.unindexEntry(previousEntry)
     else this.indexRequest(entry)
-    this.adjustCounters(entry, 1)
+    this.indexEntry(entry)
+    this.minPosition = Math.min(this.minPosition, entry.position)
     this.maxPosition = Math.max(this.maxPosition, entry.position)
     this.byId.set(entry.id, entry)
   }
 
   countActiveEntries(userId: string): number {
-    return this.activeCountByUserId.get(userId) ?? 0
+    return this.byUserId.get(userId)?.activeCount ?? 0
   }
 
   listRequestEntries(userId: string, requestId: string): StoredEntry[] {
@@ -37,11 +46,29 @@ export class EntryIndex {
     else this.entryIdsByRequestId.set(requestId, [id])
   }
 
-  private adjustCounters(entry: StoredEntry, delta: 1 | -1): void {
-    if (entry.status === 'queued') this.queuedCount += delta
-    if (isWaitingEntry(entry)) this.waitingCount += delta
-    if (isActiveEntry(entry)) {
-      this.activeCountByUserId.set(entry.addedBy, this.countActiveEntries(entry.addedBy) + delta)
+  private indexEntry(entry: StoredEntry): void {
+    const userEntries = this.findOrCreateUserEntries(entry.addedBy)
+    userEntries.ids.add(entry.id)
+    if (isActiveEntry(entry)) userEntries.activeCount += 1
+    if (entry.status === 'queued') userEntries.queued.insertEntry(entry)
+    if (isWaitingEntry(entry)) this.waiting.insertEntry(entry)
+  }
+
+  private unindexEntry(entry: StoredEntry): void {
+    const userEntries = this.findOrCreateUserEntries(entry.addedBy)
+    userEntries.ids.delete(entry.id)
+    if (isActiveEntry(entry)) userEntries.activeCount -= 1
+    if (entry.status === 'queued') userEntries.queued.deleteEntry(entry)
+    if (isWaitingEntry(entry)) this.waiting.deleteEntry(entry)
+  }
+
+  private findOrCreateUserEntries(userId: string): UserEntries {
+    const userEntries = this.byUserId.get(userId) ?? {
+      ids: new Set(),
+      activeCount: 0,
+      queued: new SortedEntries()
     }
+    this.byUserId.set(userId, userEntries)
+    return userEntries
   }
 }

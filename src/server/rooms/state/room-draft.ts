@@ -1,4 +1,4 @@
-import { isEqual, pickBy } from 'es-toolkit'
+import { isEqual, pickBy, uniq } from 'es-toolkit'
 import type { Member } from '../../../shared/protocol/room-state'
 import { DraftTable } from './draft-table'
 import type { RoomState } from './room-state'
@@ -56,7 +56,11 @@ export class RoomDraft {
   }
 
   listUserEntries(userId: string): StoredEntry[] {
-    return this.entries.listRows().filter(entry => entry.addedBy === userId)
+    const committedIds = this.committedState.entries.byUserId.get(userId)?.ids ?? []
+    const changedIds = this.entries.listChangedRows().map(entry => entry.id)
+    return uniq([...committedIds, ...changedIds])
+      .flatMap(entryId => this.entries.get(entryId) ?? [])
+      .filter(entry => entry.addedBy === userId)
   }
 
   findPrimaryDisplay(): StoredDisplay | undefined {

@@ -1,3 +1,4 @@
+import { MAX_CONSECUTIVE_UNAVAILABLE_COUNT } from '../../../shared/limits'
 import type { PauseReason } from '../../../shared/protocol/room-state'
 import { estimatePositionSec } from '../../../shared/room/position'
 import type { RoomDraft } from '../state/room-draft'
@@ -20,8 +21,12 @@ export function pausePlayback(draft: RoomDraft, pauseReason: PauseReason): void 
 }
 
 export function resumePlayback(draft: RoomDraft): void {
-  const { phaseRemainingMs } = draft.room
+  const { phaseRemainingMs, pauseReason } = draft.room
   checkpointPosition(draft)
+  if (pauseReason === 'repeatedUnavailable') {
+    // One more unavailable video pauses the room again.
+    draft.updateRoom({ consecutiveUnavailableCount: MAX_CONSECUTIVE_UNAVAILABLE_COUNT - 1 })
+  }
   if (phaseRemainingMs !== null) {
     draft.updateRoom({ phaseEndsAt: draft.now + phaseRemainingMs, phaseRemainingMs: null })
   }

@@ -31,14 +31,21 @@ function enterPhase(draft: RoomDraft, phase: Exclude<Phase, 'idle'>): void {
   })
 }
 
+/** Only a row that this command changed, or a singer's first unchanged queued row, can be next. */
 function findNextEntry(draft: RoomDraft): StoredEntry | undefined {
-  // Without a committed queued entry, only this command's rows can be next, so an add scans nothing.
-  const entries =
-    draft.committedState.entries.queuedCount > 0
-      ? draft.entries.listRows()
-      : draft.entries.listChangedRows()
+  const isUnchanged = (entry: StoredEntry): boolean => draft.entries.get(entry.id) === entry
+  const entries = [...draft.committedState.entries.byUserId.values()]
+    .flatMap(({ queued }) => queued.rows.find(isUnchanged) ?? [])
+    .concat(draft.entries.listChangedRows())
   const members = draft.members.listRows()
   return computePlaybackOrder({ rotation: draft.room.rotation, members, entries })[0]
+}
+
+/** Keeps a display that cannot play any video from draining the queue. */
+function pauseIfRepeatedlyUnavailable(draft: RoomDraft): void {
+  if (draft.room.consecutiveUnavailableCount >= MAX_CONSECUTIVE_UNAVAILABLE_COUNT) {
+    pausePlayback(draft, 'repeatedUnavailable')
+  }
 }
 
 /** Starts Up next in an idle room that has a queued entry and a connected primary display. */
@@ -49,6 +56,7 @@ export function startNextEntry(draft: RoomDraft): void {
   draft.entries.putRow({ ...entry, status: 'playing', startedAt: draft.now })
   draft.updateRoom({ currentEntryId: entry.id, attemptId: draft.generateId() })
   enterPhase(draft, 'upNext')
+  pauseIfRepeatedlyUnavailable(draft)
 }
 
 function advanceQueue(draft: RoomDraft): void {
@@ -84,14 +92,12 @@ export function markEntryUnavailable(draft: RoomDraft, entry: StoredEntry): void
   draft.entries.putRow({ ...entry, status: 'skipped', unavailable: true, endedAt: draft.now })
   draft.updateRoom({ consecutiveUnavailableCount, autoplayBlocked: false })
   enterPhase(draft, 'unavailable')
-  if (consecutiveUnavailableCount >= MAX_CONSECUTIVE_UNAVAILABLE_COUNT) {
-    pausePlayback(draft, 'repeatedUnavailable')
-  }
+  pauseIfRepeatedlyUnavailable(draft)
 }
 
 /** Ends the current phase when its deadline has passed. */
 export function expirePhase(draft: RoomDraft): void {
-  const { phase, phaseEndsAt, pauseReason } = draft.room
+  const { phase, phaseEndsAt } = draft.room
   if (phaseEndsAt === null || phaseEndsAt > draft.now) return
   if (phase === 'upNext') {
     enterPhase(draft, 'video')
@@ -100,7 +106,5 @@ export function expirePhase(draft: RoomDraft): void {
     enterPhase(draft, 'score')
   } else {
     advanceQueue(draft)
-    // A pause that began in the `unavailable` phase holds the next entry at Up next.
-    if (pauseReason !== null && draft.findPlayingEntry()) pausePlayback(draft, pauseReason)
   }
 }

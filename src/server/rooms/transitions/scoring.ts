@@ -1,11 +1,15 @@
 import { sumBy } from 'es-toolkit'
 import type { RoomDraft } from '../state/room-draft'
-import type { Rating } from '../state/stored-rows'
+import { getRatingKey, type Rating } from '../state/stored-rows'
 
 const POINTS_PER_STAR = 20
 
 export function listCurrentRatings(draft: RoomDraft): Rating[] {
-  return draft.ratings.listRows().filter(rating => rating.entryId === draft.room.currentEntryId)
+  const entryId = draft.room.currentEntryId
+  if (entryId === null) return []
+  return draft.members
+    .listRows()
+    .flatMap(({ userId }) => draft.ratings.get(getRatingKey({ entryId, raterId: userId })) ?? [])
 }
 
 /** An entry without ratings keeps a null `score`. */
