@@ -1,4 +1,4 @@
-import type { Billing, PurchaseResult, StoreTransaction } from '../../mobile/src/native/billing'
+import type { Billing, PurchaseResult, StoreTransaction } from '../../src/client/premium/billing'
 import type { ProductId, StoreName } from '../../src/shared/protocol/billing'
 import { createCannedReceipt } from './canned-receipt'
 

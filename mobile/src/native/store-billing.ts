@@ -1,6 +1,6 @@
 import { Platform } from 'react-native'
 import { PRODUCT_IDS, receiptSchema, type StoreName } from '../../../src/shared/protocol/billing'
-import type { Billing, StoreTransaction } from './billing'
+import type { Billing, StoreTransaction } from '../../../src/client/premium/billing'
 import NativeBilling, { type NativeTransaction } from './specs/NativeBilling'
 
 const store: StoreName = Platform.OS === 'ios' ? 'apple' : 'google'

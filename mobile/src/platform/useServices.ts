@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react'
-import type { Billing } from '../native/billing'
+import type { Billing } from '../../../src/client/premium/billing'
 
 /** The services that only the phone app has. The entry point hands them to `App`. */
 export interface Services {

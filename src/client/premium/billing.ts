@@ -1,5 +1,5 @@
-import type { ProductId, Receipt, StoreName } from '../../../src/shared/protocol/billing'
-import { hasErrorCode } from '../../../src/shared/protocol/errors'
+import type { ProductId, Receipt, StoreName } from '../../shared/protocol/billing'
+import { hasErrorCode } from '../../shared/protocol/errors'
 
 export interface Product {
   productId: ProductId

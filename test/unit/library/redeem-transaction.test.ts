@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest'
-import { redeemTransaction } from '../../../mobile/src/native/billing'
+import { redeemTransaction } from '../../../src/client/premium/billing'
 import { createRefusal } from '../../../src/shared/protocol/errors'
 import { createFakeBilling } from '../../fakes/fake-billing'
 
