@@ -4,8 +4,7 @@ import {
   SignedDataVerifier,
   Status
 } from '@apple/app-store-server-library'
-import { PURCHASE_KIND_BY_PRODUCT_ID } from '../../shared/protocol/billing'
-import { createRefusal } from '../../shared/protocol/errors'
+import { isSubscription } from '../../shared/protocol/billing'
 import { EXTERNAL_REQUEST_TIMEOUT_MS } from '../auth/external-service'
 import type { ServerConfig } from '../config'
 import type { AppStoreConfig } from './billing-config'
@@ -49,7 +48,7 @@ export class AppStoreClient extends AppStoreServerAPIClient {
   }
 
   fetchPurchaseState({ productId, transactionId }: PurchaseReference): Promise<PurchaseState> {
-    return PURCHASE_KIND_BY_PRODUCT_ID[productId] === 'yearly'
+    return isSubscription(productId)
       ? this.fetchSubscriptionState(transactionId)
       : this.fetchOneTimePurchaseState(transactionId)
   }
@@ -73,7 +72,8 @@ export class AppStoreClient extends AppStoreServerAPIClient {
     const subscription = groups
       .flatMap(group => group.lastTransactions ?? [])
       .find(item => item.originalTransactionId === transactionId)
-    if (!subscription) throw createRefusal('receiptInvalid')
+    if (!subscription)
+      throw new Error('App Store lastTransactions omits the requested transactionId')
     const {
       status = Status.EXPIRED,
       signedTransactionInfo = '',

@@ -1,5 +1,4 @@
 import {
-  APIError,
   APIException,
   Environment,
   VerificationException,
@@ -12,18 +11,12 @@ import { AppStoreClient } from './app-store-client'
 import type { AppStoreConfig, BillingConfig } from './billing-config'
 import type { PurchaseReference, PurchaseState, StoreVerifier } from './receipt-verifier'
 
-const UNKNOWN_TRANSACTION_ERRORS: unknown[] = [
-  APIError.TRANSACTION_ID_NOT_FOUND,
-  APIError.ORIGINAL_TRANSACTION_ID_NOT_FOUND
-]
-
 /** The library's exceptions have empty messages. */
 function convertLibraryError(error: unknown): unknown {
   if (error instanceof VerificationException) {
     return new Error(`App Store response failed verification: ${VerificationStatus[error.status]}`)
   }
   if (!(error instanceof APIException)) return error
-  if (UNKNOWN_TRANSACTION_ERRORS.includes(error.apiError)) return createRefusal('receiptInvalid')
   return new Error(`App Store returned status ${error.httpStatusCode}, errorCode ${error.apiError}`)
 }
 

@@ -19,6 +19,16 @@ export async function updateTier(
   if (user) await rooms.applyUserChange(user)
 }
 
+/** The app also acknowledges, but it can be closed first. The next check repeats a failed call. */
+async function acknowledgePurchase(
+  { logger, receiptVerifier }: BillingContext,
+  row: PurchaseRow
+): Promise<void> {
+  await receiptVerifier[row.store]
+    ?.acknowledgePurchase?.(row)
+    .catch(error => logger.warn({ error, purchaseId: row.id }, 'Purchase acknowledgement failed'))
+}
+
 /**
  * Stores `state` and returns the id of the purchase's owner. The owner changes only when the store
  * names another buyer: Apple keeps the transaction id when one Apple ID subscribes again.
@@ -32,5 +42,8 @@ export async function applyPurchaseState(
   const ownerId = (await findBuyerId(context, state)) ?? row.userId
   await context.purchases.updatePurchase(row, state, ownerId, verifiedAt)
   for (const userId of new Set([row.userId, ownerId])) await updateTier(context, userId)
+  if (state.status === 'active' && state.needsAcknowledgement) {
+    await acknowledgePurchase(context, row)
+  }
   return ownerId
 }

@@ -1,24 +1,26 @@
+import { MINUTE_MS } from '../../shared/limits'
 import { billingRoutes, STORE_NAMES, type Receipt } from '../../shared/protocol/billing'
-import { createRefusal, hasErrorCode } from '../../shared/protocol/errors'
+import { createRefusal } from '../../shared/protocol/errors'
 import { convertServiceError } from '../auth/external-service'
+import { RateLimit } from '../rate-limits'
 import { applyPurchaseState, findBuyerId } from './apply-purchase'
 import type { BillingContext } from './billing-context'
 import { computeExpiryTime } from './entitlement'
 import type { VerifiedPurchase } from './receipt-verifier'
 
 export function addBillingRoutes(context: BillingContext): void {
-  const { api, clock, logger, purchases, rateLimits, receiptVerifier, sessions } = context
+  const { api, clock, logger, purchases, receiptVerifier, redis, sessions } = context
+  const verificationsPerUser = new RateLimit(
+    { name: 'verificationsPerUser', limit: 10, windowMs: MINUTE_MS, errorCode: 'tooManyRequests' },
+    redis
+  )
 
-  /** Limits invalid receipts, because each one can spend the store's API quota. */
   async function verifyReceipt(receipt: Receipt, userId: string): Promise<VerifiedPurchase> {
     const storeVerifier = receiptVerifier[receipt.store]
     if (!storeVerifier) throw createRefusal('storeNotConfigured')
-    const rateLimitKey = `receipt:${userId}`
-    await rateLimits.failedAttemptsPerToken.assertPointAvailable(rateLimitKey)
-    return storeVerifier.verifyReceipt(receipt).catch(async error => {
-      if (hasErrorCode(error, 'receiptInvalid')) {
-        await rateLimits.failedAttemptsPerToken.consumePoint(rateLimitKey)
-      }
+    // A valid receipt counts too, because every verification spends the store's API quota.
+    await verificationsPerUser.consumePoint(userId)
+    return storeVerifier.verifyReceipt(receipt).catch(error => {
       throw convertServiceError(error, 'storeUnavailable', logger)
     })
   }

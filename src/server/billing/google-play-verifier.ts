@@ -1,5 +1,5 @@
 import { androidpublisher, auth } from '@googleapis/androidpublisher'
-import { PURCHASE_KIND_BY_PRODUCT_ID } from '../../shared/protocol/billing'
+import { isSubscription } from '../../shared/protocol/billing'
 import { createRefusal } from '../../shared/protocol/errors'
 import { EXTERNAL_REQUEST_TIMEOUT_MS } from '../auth/external-service'
 import type { ServiceAccount } from './billing-config'
@@ -43,7 +43,8 @@ export function createGooglePlayVerifier(
     return {
       status: STATUS_BY_SUBSCRIPTION_STATE[String(data.subscriptionState)] ?? 'expired',
       expiresAt: lineItem.expiryTime ? Date.parse(lineItem.expiryTime) : 0,
-      accountId: data.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? null
+      accountId: data.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? null,
+      needsAcknowledgement: data.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING'
     }
   }
 
@@ -56,7 +57,8 @@ export function createGooglePlayVerifier(
     return {
       status: STATUS_BY_PURCHASE_STATE[String(data.purchaseState)] ?? 'revoked',
       expiresAt: null,
-      accountId: data.obfuscatedExternalAccountId ?? null
+      accountId: data.obfuscatedExternalAccountId ?? null,
+      needsAcknowledgement: data.acknowledgementState === 0
     }
   }
 
@@ -64,8 +66,9 @@ export function createGooglePlayVerifier(
     const { productId, transactionId } = reference
     // Rejected credentials also have status 400, which must not be reported as an invalid receipt.
     await authClient.getAccessToken()
-    const isSubscription = PURCHASE_KIND_BY_PRODUCT_ID[productId] === 'yearly'
-    const fetchState = isSubscription ? fetchSubscriptionState : fetchOneTimePurchaseState
+    const fetchState = isSubscription(productId)
+      ? fetchSubscriptionState
+      : fetchOneTimePurchaseState
     return fetchState(transactionId, productId).catch(error => {
       const isTokenUnknown = UNKNOWN_TOKEN_HTTP_STATUSES.includes(error.status)
       throw isTokenUnknown ? createRefusal('receiptInvalid') : error
@@ -74,6 +77,13 @@ export function createGooglePlayVerifier(
 
   return {
     fetchPurchaseState,
+    async acknowledgePurchase({ productId, transactionId: token }) {
+      if (isSubscription(productId)) {
+        await purchases.subscriptions.acknowledge({ packageName, subscriptionId: productId, token })
+      } else {
+        await purchases.products.acknowledge({ packageName, productId, token })
+      }
+    },
     async verifyReceipt({ store, productId, token }) {
       if (!PURCHASE_TOKEN_PATTERN.test(token)) throw createRefusal('receiptInvalid')
       const reference = { store, isSandbox: false, transactionId: token, productId }

@@ -18,14 +18,17 @@ export interface PurchaseState {
   expiresAt: number | null
   /** The user id that the app gave to the store with the purchase. */
   accountId: string | null
+  /** Google refunds a purchase that stays unacknowledged for three days. */
+  needsAcknowledgement?: boolean
 }
 
 export type VerifiedPurchase = PurchaseReference & PurchaseState
 
-/** Both methods throw `receiptInvalid` for a forged or unknown purchase, or another app's or product's. */
 export interface StoreVerifier {
+  /** Throws `receiptInvalid` for a forged receipt, and for that of another app or product. */
   verifyReceipt(receipt: Receipt): Promise<VerifiedPurchase>
   fetchPurchaseState(reference: PurchaseReference): Promise<PurchaseState>
+  acknowledgePurchase?(reference: PurchaseReference): Promise<void>
 }
 
 /** Holds a verifier for each configured store. */

@@ -17,6 +17,10 @@ export const PURCHASE_KIND_BY_PRODUCT_ID: Record<ProductId, PurchaseKind> = {
   premium_lifetime: 'lifetime'
 }
 
+export function isSubscription(productId: ProductId): boolean {
+  return PURCHASE_KIND_BY_PRODUCT_ID[productId] === 'yearly'
+}
+
 export const receiptSchema = z.object({
   store: z.enum(STORE_NAMES),
   productId: z.enum(PRODUCT_IDS),
