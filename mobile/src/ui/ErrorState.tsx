@@ -7,7 +7,8 @@ import { useAnnouncement } from './useAnnouncement'
 
 interface ErrorStateProps {
   message: string
-  onRetry: () => void
+  /** Omit it when a retry cannot help. */
+  onRetry?: () => void
 }
 
 export function ErrorState({ message, onRetry }: ErrorStateProps): ReactElement {
@@ -15,7 +16,9 @@ export function ErrorState({ message, onRetry }: ErrorStateProps): ReactElement 
   useAnnouncement(message)
   return (
     <EmptyState icon={CircleAlertIcon} message={message}>
-      <Button variant="tinted" isCompact label={translate('common.retry')} onPress={onRetry} />
+      {onRetry && (
+        <Button variant="tinted" isCompact label={translate('common.retry')} onPress={onRetry} />
+      )}
     </EmptyState>
   )
 }

@@ -11,6 +11,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'onPress' | 'children
   icon?: LucideIcon
   /** The colour of `title` and `icon`. */
   color?: string
+  /** Shown beside `title`. */
+  badge?: ReactNode
   leading?: ReactNode
   trailing?: ReactNode
   /** Makes the whole row one button. */
@@ -22,6 +24,7 @@ export function ListRow({
   description,
   icon: Icon,
   color = colors.text,
+  badge,
   leading,
   trailing,
   onPress,
@@ -32,9 +35,12 @@ export function ListRow({
     <>
       {Icon ? <Icon color={color} size={22} /> : leading}
       <View style={commonStyles.fill}>
-        <Text variant="label" color={color}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text variant="label" color={color}>
+            {title}
+          </Text>
+          {badge}
+        </View>
         {!!description && <Text variant="small">{description}</Text>}
       </View>
       {trailing}
@@ -56,5 +62,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md
-  }
+  },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm }
 })

@@ -12,6 +12,8 @@ interface SongRowProps {
   details?: ReactNode
   /** Icon buttons at the trailing edge. */
   trailing?: ReactNode
+  /** Shown before the thumbnail. */
+  dragHandle?: ReactNode
   /** A full-width row of buttons. */
   footer?: ReactNode
   isHighlighted?: boolean
@@ -23,6 +25,7 @@ export function SongRow({
   thumbUrl,
   details,
   trailing,
+  dragHandle,
   footer,
   isHighlighted,
   style
@@ -31,8 +34,12 @@ export function SongRow({
   const detailList = <View style={styles.details}>{details}</View>
   const buttons = <View style={styles.buttons}>{trailing}</View>
   return (
-    <View style={[commonStyles.card, styles.card, isHighlighted && styles.highlighted, style]}>
+    <View
+      role="listitem"
+      style={[commonStyles.card, styles.card, isHighlighted && styles.highlighted, style]}
+    >
       <View style={styles.line}>
+        {dragHandle && <View style={styles.dragHandle}>{dragHandle}</View>}
         <Thumbnail url={thumbUrl} width={isNarrow ? 64 : 80} />
         <View accessible style={styles.text}>
           <Text variant="smallLabel" numberOfLines={2}>
@@ -59,6 +66,7 @@ const styles = StyleSheet.create({
   card: { padding: spacing.sm, paddingStart: spacing.md },
   highlighted: { borderColor: colors.accent, borderTopColor: colors.accent },
   line: { flexDirection: 'row', alignItems: 'center' },
+  dragHandle: { marginStart: -spacing.md, marginEnd: -spacing.sm, zIndex: 1 },
   text: { flex: 1, gap: spacing.xs, marginStart: spacing.md, paddingVertical: 2 },
   details: {
     flexDirection: 'row',

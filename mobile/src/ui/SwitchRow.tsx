@@ -3,7 +3,10 @@ import { Switch, View } from 'react-native'
 import { ListRow, type ListRowProps } from './ListRow'
 import { colors } from './theme'
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'description' | 'disabled'> {
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'description' | 'badge' | 'disabled'
+> {
   value: boolean
   onValueChange: (value: boolean) => void
 }

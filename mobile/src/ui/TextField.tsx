@@ -39,6 +39,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           keyboardAppearance="dark"
+          disableFullscreenUI
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           onFocus={event => {

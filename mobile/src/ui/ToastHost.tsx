@@ -38,6 +38,11 @@ export function ToastHost(): ReactElement {
   )
 }
 
+/** While mounted, it shows every toast inside its parent view instead of `ToastHost`. */
+export function PanelToastHost(): ReactElement {
+  return <Toast config={toastConfig} topOffset={spacing.sm} />
+}
+
 const styles = StyleSheet.create({
   margin: { paddingHorizontal: spacing.md },
   toast: {

@@ -20,6 +20,7 @@ export const commonStyles = StyleSheet.create({
     borderTopColor: colors.cardBorderTop,
     borderRadius: radii.md
   },
+  cardContent: { gap: spacing.md, padding: spacing.lg },
   /** The `contentContainerStyle` of a list of cards. */
   listContent: { flexGrow: 1, padding: spacing.md, gap: spacing.sm }
 })

@@ -5,14 +5,21 @@ import { useTranslate } from '../../../../src/client/i18n/useTranslate'
 import { Banner } from '../Banner'
 import { Button } from '../Button'
 import { CameraIcon, CameraOffIcon } from '../icons'
+import { Text } from '../Text'
 import { useIsKeyboardVisible } from '../useIsKeyboardVisible'
 import { Viewfinder } from './Viewfinder'
+
+interface QrScannerProps {
+  /** Says what to point the camera at. */
+  hint: string
+  onScan: (text: string) => void
+}
 
 /**
  * The viewfinder, or the reason why there is none. It belongs above a code field, and yields its
  * space to that field while the keyboard is open.
  */
-export function QrScanner({ onScan }: { onScan: (text: string) => void }): ReactElement | null {
+export function QrScanner({ hint, onScan }: QrScannerProps): ReactElement | null {
   const translate = useTranslate()
   const device = useCameraDevice('back')
   const { hasPermission, canRequestPermission, requestPermission } = useCameraPermission()
@@ -57,5 +64,12 @@ export function QrScanner({ onScan }: { onScan: (text: string) => void }): React
       </Banner>
     )
   }
-  return <Viewfinder device={device} onScan={onScan} onError={() => setHasFailed(true)} />
+  return (
+    <>
+      <Viewfinder device={device} onScan={onScan} onError={() => setHasFailed(true)} />
+      <Text variant="small" isCentered>
+        {hint}
+      </Text>
+    </>
+  )
 }

@@ -1,1 +1,19 @@
-export const phone = {}
+export const phone = {
+  cameraRequest: 'Allow the camera to scan the QR code, or type the code below.',
+  allowCamera: 'Allow camera',
+  cameraBlocked: 'Camera access is off. Turn it on in Settings, or type the code below.',
+  openSettings: 'Open Settings',
+  cameraMissing: 'This device has no camera. Type the code below.',
+  cameraFailed: 'The camera did not start. Try again, or type the code below.',
+  viewfinder: 'Camera viewfinder',
+  consent: 'By continuing, you accept our terms and privacy policy.',
+  terms: 'Terms',
+  privacy: 'Privacy policy',
+  signInToHost: 'Sign in to host a room. Your guests need no account.',
+  playlistsHint: 'Your favourites, ready for the next night',
+  screens: 'Screens',
+  addFromPlaylist: 'Add from playlist',
+  saveToPlaylist: 'Save to playlist',
+  clearSinger: 'Sing it myself',
+  dragHint: 'Hold and drag to move the song'
+}

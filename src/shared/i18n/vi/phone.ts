@@ -1,3 +1,21 @@
 import type { phone as english } from '../en/phone'
 
-export const phone: typeof english = {}
+export const phone: typeof english = {
+  cameraRequest: 'Cho phép dùng camera để quét mã QR, hoặc nhập mã bên dưới.',
+  allowCamera: 'Cho phép camera',
+  cameraBlocked: 'Quyền camera đang tắt. Hãy bật trong Cài đặt, hoặc nhập mã bên dưới.',
+  openSettings: 'Mở Cài đặt',
+  cameraMissing: 'Thiết bị này không có camera. Hãy nhập mã bên dưới.',
+  cameraFailed: 'Không mở được camera. Hãy thử lại, hoặc nhập mã bên dưới.',
+  viewfinder: 'Khung ngắm camera',
+  consent: 'Khi tiếp tục, bạn đồng ý với điều khoản và chính sách quyền riêng tư của chúng tôi.',
+  terms: 'Điều khoản',
+  privacy: 'Chính sách quyền riêng tư',
+  signInToHost: 'Đăng nhập để mở phòng. Khách của bạn không cần tài khoản.',
+  playlistsHint: 'Bài tủ của bạn, sẵn sàng cho buổi hát tới',
+  screens: 'Màn hình',
+  addFromPlaylist: 'Thêm từ danh sách phát',
+  saveToPlaylist: 'Lưu vào danh sách phát',
+  clearSinger: 'Tôi tự hát',
+  dragHint: 'Giữ và kéo để di chuyển bài hát'
+}

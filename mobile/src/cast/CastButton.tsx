@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function CastButton(): null {
+  return null
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function UpgradeScreen(): null {
+  return null
+}

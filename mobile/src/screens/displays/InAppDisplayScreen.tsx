@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function InAppDisplayScreen(): null {
+  return null
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function ScreensSheet(): null {
+  return null
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { useTranslate } from '../../../../src/client/i18n/useTranslate'
+import { usePlaybackProgress } from '../../../../src/client/playback/usePlaybackProgress'
+import { ProgressBar } from '../../ui/ProgressBar'
+import { Text } from '../../ui/Text'
+import { commonStyles, MAX_BAR_FONT_SCALE } from '../../ui/theme'
+
+export function SongProgress(): ReactElement {
+  const translate = useTranslate()
+  const { fraction, elapsedLabel, durationLabel } = usePlaybackProgress()
+  return (
+    <View style={commonStyles.row}>
+      <Text variant="time" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {elapsedLabel}
+      </Text>
+      <ProgressBar label={translate('room.playback.progress')} fraction={fraction} />
+      <Text variant="time" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {durationLabel}
+      </Text>
+    </View>
+  )
+}

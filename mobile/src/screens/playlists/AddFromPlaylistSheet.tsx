@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function AddFromPlaylistSheet(): null {
+  return null
+}

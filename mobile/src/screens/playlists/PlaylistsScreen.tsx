@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function PlaylistsScreen(): null {
+  return null
+}

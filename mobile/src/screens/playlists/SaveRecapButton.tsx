@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function SaveRecapButton(_props: { roomId: string }): null {
+  return null
+}

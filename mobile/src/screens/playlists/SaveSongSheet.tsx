@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function SaveSongSheet(): null {
+  return null
+}

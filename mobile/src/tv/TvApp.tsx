@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function TvApp(): null {
+  return null
+}
