@@ -125,7 +125,7 @@ export class RoomConnection {
     else this.reopenSocket()
   }
 
-  /** Replaces the connection, because Socket.IO takes up to 45 seconds to notice a dead one. */
+  /** Replaces the connection, because Socket.IO takes up to 25 seconds to notice a dead one. */
   reopenSocket(): void {
     this.socket.disconnect()
     if (this.token !== null) this.socket.connect()
