@@ -122,8 +122,8 @@ export const queueEntrySchema = z.object({
   startedAt: z.nullable(timestampSchema),
   endedAt: z.nullable(timestampSchema),
   score: z.nullable(z.number()),
-  /** True when the entry was skipped because the player could not play the video. */
-  unavailable: z.boolean()
+  /** True when the entry was skipped because the player could not play it; otherwise omitted. */
+  unavailable: z.optional(z.boolean())
 })
 export type QueueEntry = z.infer<typeof queueEntrySchema>
 

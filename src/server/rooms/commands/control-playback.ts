@@ -47,6 +47,9 @@ export const controlPlayback = defineCommand(
     requirePermission(draft, actor, isPauseOrPlay ? 'pausePlayback' : 'controlPlayback')
     if (action === 'volume') return draft.updateRoom({ volume: input.volume })
 
+    // The system pauses a backgrounded player, which the display relays like a remote's key.
+    if (actor.kind === 'display' && draft.displays.get(actor.id)?.backgrounded) return
+
     const entry = draft.findCurrentEntry()
     if (entry?.id !== input.entryId || !isApplicable(action, draft.room, entry)) return
     applyAction(draft, action, entry)

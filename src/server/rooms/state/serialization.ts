@@ -28,7 +28,8 @@ export function serializeRoomSummary(room: StoredRoom): RoomSummary {
   return pick(room, ROOM_SUMMARY_FIELDS)
 }
 
-export function serializeEntry(entry: StoredEntry): QueueEntry {
+export function serializeEntry({ unavailable, ...fields }: StoredEntry): QueueEntry {
+  const entry: QueueEntry = unavailable ? { ...fields, unavailable } : fields
   return pick(entry, ENTRY_FIELDS)
 }
 

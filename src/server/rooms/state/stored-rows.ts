@@ -9,6 +9,7 @@ export interface StoredRoom extends Omit<Room, 'hasPassword'> {
 }
 
 export interface StoredEntry extends QueueEntry {
+  unavailable: boolean
   /** The zero-based insertion index within the room. */
   sequenceNumber: number
   /** The `queue:add` request that created the entry, and that request's `skippedCount`. */
