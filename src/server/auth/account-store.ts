@@ -14,7 +14,7 @@ interface IdentityRow extends IdentityKey {
 
 const LIST_ABANDONED_GUESTS_SQL = `
   SELECT id FROM users
-  WHERE isAnonymous = TRUE AND createdAt <= :createdBefore
+  WHERE isAnonymous = TRUE AND createdAt <= $createdBefore
     AND NOT EXISTS (SELECT 1 FROM sessions WHERE sessions.userId = users.id)
   LIMIT 1000`
 
@@ -79,7 +79,7 @@ export class AccountStore {
   /** Returns one batch of the guests that have no session. */
   async listAbandonedGuestIds(createdBefore: Date): Promise<string[]> {
     const rows = await this.sequelize.query<{ id: string }>(LIST_ABANDONED_GUESTS_SQL, {
-      replacements: { createdBefore },
+      bind: { createdBefore },
       type: QueryTypes.SELECT
     })
     return rows.map(row => row.id)

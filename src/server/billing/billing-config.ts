@@ -1,7 +1,9 @@
 import { X509Certificate } from 'node:crypto'
 import * as z from 'zod'
 import { createFileSchema, privateKeyFileSchema, requireSettings } from '../auth/key-settings'
-import { commaSeparatedSchema } from '../config'
+
+/** Only commas separate paths, because a path can contain spaces. */
+const pathListSchema = z.string().transform(text => text.split(/\s*,\s*/).filter(Boolean))
 
 const certificateFileSchema = createFileSchema(
   'a certificate',
@@ -16,7 +18,7 @@ const appStoreConfigSchema = z.object({
   APP_STORE_KEY_ID: z.string(),
   APP_STORE_KEY_FILE: privateKeyFileSchema,
   APP_STORE_APP_APPLE_ID: z.coerce.number('must be the numeric Apple ID of the app').int(),
-  APP_STORE_ROOT_CERTIFICATE_FILES: commaSeparatedSchema.pipe(z.array(certificateFileSchema))
+  APP_STORE_ROOT_CERTIFICATE_FILES: pathListSchema.pipe(z.array(certificateFileSchema))
 })
 export type AppStoreConfig = z.output<typeof appStoreConfigSchema>
 
@@ -25,7 +27,7 @@ export const billingConfigSchema = appStoreConfigSchema
   .extend({
     APP_STORE_ACCEPT_SANDBOX: z.stringbool().default(false),
     GOOGLE_PLAY_SERVICE_ACCOUNT_FILE: createFileSchema('a JSON service account key', content =>
-      serviceAccountSchema.parse(JSON.parse(content.toString()))
+      serviceAccountSchema.parse(JSON.parse(new TextDecoder().decode(content)))
     ).optional()
   })
   .superRefine(requireSettings(Object.keys(appStoreConfigSchema.shape)))

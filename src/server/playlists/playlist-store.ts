@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit'
+import { intersectionBy, omit } from 'es-toolkit'
 import type { Video } from '../../shared/protocol/catalog'
 import type { VideoCopyStore } from '../catalog/video-copy-store'
 import type { ServerContext } from '../context'
@@ -29,7 +29,13 @@ export function createPlaylistStore({ sequelize, clock }: ServerContext): Playli
     },
     videoCopies: {
       async updateVideoCopies(videos) {
-        for (const { videoId, title, durationSec, thumbUrl } of videos) {
+        const copies = await models.songs.findAll({
+          attributes: ['videoId'],
+          where: { videoId: videos.map(video => video.videoId) },
+          group: 'videoId'
+        })
+        const copiedVideos = intersectionBy(videos, copies, video => video.videoId)
+        for (const { videoId, title, durationSec, thumbUrl } of copiedVideos) {
           await models.songs.update({ title, durationSec, thumbUrl }, { where: { videoId } })
         }
       }
