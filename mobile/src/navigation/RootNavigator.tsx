@@ -2,8 +2,11 @@ import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useMemo, type ReactElement } from 'react'
 import { useReducedMotion } from 'react-native-reanimated'
+import { useTransactionRedemption } from '../../../src/client/premium/useTransactionRedemption'
 import { useClient } from '../../../src/client/useClient'
+import { useServices } from '../platform/useServices'
 import { AccountScreen } from '../screens/account/AccountScreen'
+import { DisplayNameSheet } from '../screens/account/DisplayNameSheet'
 import { UpgradeScreen } from '../screens/account/UpgradeScreen'
 import { InAppDisplayScreen } from '../screens/displays/InAppDisplayScreen'
 import { ScreensSheet } from '../screens/displays/ScreensSheet'
@@ -12,7 +15,12 @@ import { JoinScreen } from '../screens/join/JoinScreen'
 import { MemberMenuSheet } from '../screens/members/MemberMenuSheet'
 import { PairTvScreen } from '../screens/pairing/PairTvScreen'
 import { AddFromPlaylistSheet } from '../screens/playlists/AddFromPlaylistSheet'
+import { NewPlaylistSheet } from '../screens/playlists/NewPlaylistSheet'
+import { PlaylistDetailScreen } from '../screens/playlists/PlaylistDetailScreen'
+import { PlaylistSongMenuSheet } from '../screens/playlists/PlaylistSongMenuSheet'
 import { PlaylistsScreen } from '../screens/playlists/PlaylistsScreen'
+import { PublicPlaylistsScreen } from '../screens/playlists/PublicPlaylistsScreen'
+import { RenamePlaylistSheet } from '../screens/playlists/RenamePlaylistSheet'
 import { SaveSongSheet } from '../screens/playlists/SaveSongSheet'
 import { EntryMenuSheet } from '../screens/queue/EntryMenuSheet'
 import { RatingSheet } from '../screens/rating/RatingSheet'
@@ -34,6 +42,7 @@ export function RootNavigator(): ReactElement {
   const { serverUrl } = useClient().platform
   const linking = useMemo(() => createLinkingOptions(serverUrl), [serverUrl])
   const animation = useReducedMotion() ? 'fade' : 'default'
+  useTransactionRedemption(useServices().billing)
   return (
     <NavigationContainer linking={linking} theme={navigationTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
@@ -52,6 +61,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Recap" component={RecapScreen} />
         <Stack.Screen name="InAppDisplay" component={InAppDisplayScreen} />
         <Stack.Screen name="Playlists" component={PlaylistsScreen} />
+        <Stack.Screen name="PublicPlaylists" component={PublicPlaylistsScreen} />
+        <Stack.Screen name="PlaylistDetail" component={PlaylistDetailScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="Upgrade" component={UpgradeScreen} />
         <Stack.Group screenOptions={sheetOptions}>
@@ -63,6 +74,10 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Screens" component={ScreensSheet} />
           <Stack.Screen name="SaveSong" component={SaveSongSheet} />
           <Stack.Screen name="AddFromPlaylist" component={AddFromPlaylistSheet} />
+          <Stack.Screen name="NewPlaylist" component={NewPlaylistSheet} />
+          <Stack.Screen name="RenamePlaylist" component={RenamePlaylistSheet} />
+          <Stack.Screen name="PlaylistSongMenu" component={PlaylistSongMenuSheet} />
+          <Stack.Screen name="DisplayName" component={DisplayNameSheet} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -17,6 +17,8 @@ export function createLinkingOptions(serverUrl: string): LinkingOptions<RootStac
         Room: 'rooms/:roomId',
         Recap: 'rooms/:roomId/recap',
         Playlists: 'playlists',
+        PublicPlaylists: 'playlists/public',
+        PlaylistDetail: 'playlists/:playlistId',
         Account: 'account',
         Upgrade: 'upgrade'
       }

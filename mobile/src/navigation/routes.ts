@@ -32,9 +32,15 @@ export type RootStackParamList = {
   InAppDisplay: undefined
 
   Playlists: undefined
+  PublicPlaylists: undefined
+  PlaylistDetail: { playlistId: string }
+  NewPlaylist: undefined
+  RenamePlaylist: { playlistId: string; currentName: string }
+  PlaylistSongMenu: { playlistId: string; songId: string }
   SaveSong: { videoId: string }
   AddFromPlaylist: undefined
   Account: undefined
+  DisplayName: undefined
   Upgrade: undefined
 }
 

@@ -19,8 +19,8 @@ export interface PlaylistDetail extends CachedLoadState {
   /** Null unless the user owns the playlist. */
   publicToggle: Toggle | null
   emptyMessage: string
-  /** Completes a drag; `toIndex` is the row's new index in `songRows`. */
-  moveSong: (songId: string, toIndex: number) => void
+  /** Completes a drag. Both indexes refer to `songRows`. */
+  moveSong: (fromIndex: number, toIndex: number) => void
   runSongAction: (songId: string, actionId: SongActionId) => void
 }
 
@@ -35,9 +35,9 @@ export function usePlaylistDetail(playlistId: string): PlaylistDetail {
     [translate, playlist?.songs]
   )
 
-  function moveSong(songId: string, toIndex: number): void {
-    const displacedRow = songRows[toIndex]
-    if (!displacedRow || displacedRow.id === songId) return
+  function moveSong(fromIndex: number, toIndex: number): void {
+    const songId = songRows[fromIndex]?.id
+    if (!songId || fromIndex === toIndex) return
     const beforeSongId = songRows.filter(row => row.id !== songId)[toIndex]?.id ?? null
     editPlaylist({ type: 'moveSong', input: { songId, beforeSongId } })
     platform.announceMessage(translate('room.queue.moved', { position: toIndex + 1 }))
@@ -45,8 +45,8 @@ export function usePlaylistDetail(playlistId: string): PlaylistDetail {
 
   function runSongAction(songId: string, actionId: SongActionId): void {
     const index = songRows.findIndex(row => row.id === songId)
-    if (actionId === 'moveUp') return moveSong(songId, index - 1)
-    if (actionId === 'moveDown') return moveSong(songId, index + 1)
+    if (actionId === 'moveUp') return moveSong(index, index - 1)
+    if (actionId === 'moveDown') return moveSong(index, index + 1)
     editPlaylist({ type: 'removeSong', input: { songId } })
     platform.announceMessage(translate('playlists.detail.removed'))
   }

@@ -17,8 +17,6 @@ interface SaveRecapOptions {
 }
 
 export interface SaveRecap {
-  /** False until the recap has loaded, and for a night without played songs. */
-  canSave: boolean
   isSaving: boolean
   error: string | null
   /** Once set, the view offers to open this playlist instead of saving a second one. */
@@ -47,7 +45,6 @@ export function useSaveRecap({ roomId, onSignIn, onUpgrade }: SaveRecapOptions):
   })
 
   return {
-    canSave: data !== undefined && data.recap.songCount > 0,
     isSaving: saveTask.isPending,
     error: saveTask.errorMessage,
     savedPlaylistId: result?.playlist.id ?? null,

@@ -44,7 +44,7 @@ export const playlists = {
     emptyOther: 'There are no songs here yet. Follow the playlist to find it later.',
     notFound: 'This playlist was deleted or is now private.',
     unavailableNote: 'No longer on YouTube',
-    songMenu: 'Options for {{title}}',
+    openPlaylists: 'Go to Playlists',
     removed: 'Song removed',
     actions: {
       moveUp: 'Move up',
@@ -57,6 +57,7 @@ export const playlists = {
     all: 'Add all to room',
     allShort: 'Add all',
     allLabel: 'Add all from {{name}}',
+    song: 'Add to room',
     songLabel: 'Add {{title}}',
     target: 'You are in {{roomName}}',
     noRoom: 'Join a room to add these songs to its queue.',
@@ -76,7 +77,7 @@ export const playlists = {
   },
   save: {
     title: 'Save to playlist',
-    firstPlaylist: 'Name your first playlist and this song goes into it.',
+    newPlaylistHint: 'The song is saved to the new playlist.',
     saved: 'Saved to {{name}}',
     duplicate: 'Already in {{name}}'
   },

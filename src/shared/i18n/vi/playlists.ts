@@ -46,7 +46,7 @@ export const playlists: typeof english = {
     emptyOther: 'Chưa có bài nào. Hãy theo dõi danh sách để xem lại sau.',
     notFound: 'Danh sách phát này đã bị xóa hoặc đã chuyển sang riêng tư.',
     unavailableNote: 'Không còn trên YouTube',
-    songMenu: 'Tùy chọn cho {{title}}',
+    openPlaylists: 'Đến Danh sách phát',
     removed: 'Đã xóa bài hát',
     actions: {
       moveUp: 'Chuyển lên',
@@ -59,6 +59,7 @@ export const playlists: typeof english = {
     all: 'Thêm tất cả vào phòng',
     allShort: 'Thêm hết',
     allLabel: 'Thêm hết từ {{name}}',
+    song: 'Thêm vào phòng',
     songLabel: 'Thêm {{title}}',
     target: 'Bạn đang ở phòng {{roomName}}',
     noRoom: 'Hãy vào một phòng để thêm các bài này vào hàng chờ.',
@@ -78,7 +79,7 @@ export const playlists: typeof english = {
   },
   save: {
     title: 'Lưu vào danh sách phát',
-    firstPlaylist: 'Hãy đặt tên cho danh sách đầu tiên, bài này sẽ được lưu vào đó.',
+    newPlaylistHint: 'Bài hát sẽ được lưu vào danh sách mới.',
     saved: 'Đã lưu vào {{name}}',
     duplicate: 'Đã có trong {{name}}'
   },
