@@ -5,12 +5,13 @@ import { migrateDatabase } from '../database/migrate'
 import { runEntryPoint } from '../startup-error'
 import { catalogConfigSchema } from './catalog-config'
 import { createCatalogContext } from './catalog-context'
-import { parseImportArguments, USAGE } from './import/import-arguments'
+import { parseImportArguments, rejectNpmOptions, USAGE } from './import/import-arguments'
 import { runImportCommand } from './import/import-command'
 
 const importConfigSchema = serverConfigSchema.pick({ DATABASE_URL: true }).and(catalogConfigSchema)
 
 await runEntryPoint(async () => {
+  rejectNpmOptions(process.env)
   const { isHelpRequested, sources } = parseImportArguments(process.argv.slice(2))
   if (isHelpRequested) return console.log(USAGE)
 

@@ -1,6 +1,8 @@
 import type { Video } from '../../shared/protocol/catalog'
 import { createRefusal } from '../../shared/protocol/errors'
+import { normalizeText } from '../../shared/protocol/validation'
 import { appendKaraokeKeyword } from '../../shared/search-query'
+import { KeyedMutex } from '../rooms/keyed-mutex'
 import type { CatalogContext } from './catalog-context'
 import { splitSearchWords } from './search/search-document'
 import type { YoutubeClient } from './youtube/youtube-client'
@@ -8,52 +10,51 @@ import { hasErrorKind } from './youtube/youtube-error'
 
 const DAILY_SEARCH_LIMIT_PER_USER = 5
 
+/** YouTube reads `|` as OR, a leading `-` as NOT, and quotation marks as an exact phrase. */
+function removeSearchOperators(query: string): string {
+  return normalizeText(query.replace(/[|"]/g, ' ').replace(/(^| )-+/g, ' '))
+}
+
 /** Searches YouTube itself and adds the results to the catalogue. */
 export class LiveSearch {
-  private readonly pendingSearches = new Map<string, Promise<Video[]>>()
+  private readonly queryMutex = new KeyedMutex()
 
   constructor(
     private readonly context: CatalogContext,
     private readonly youtube: YoutubeClient
   ) {}
 
-  /** A cached or failed search costs `userId` nothing. */
   async searchVideos(query: string, userId: string): Promise<Video[]> {
-    const { liveSearches, videos, quota } = this.context
+    const { liveSearches, videos } = this.context
     const queryKey = splitSearchWords(query).sort().join(' ')
-    const cachedVideoIds = await liveSearches.findVideoIds(queryKey)
-    if (cachedVideoIds) return videos.findVideos(cachedVideoIds)
+    if (!queryKey) return []
 
+    // Simultaneous requests for one query wait for the first, then find its result in the cache.
+    return this.queryMutex.runExclusive(queryKey, async () => {
+      let videoIds = await liveSearches.findVideoIds(queryKey)
+      if (!videoIds) {
+        videoIds = await this.importSearchResults(query, userId)
+        await liveSearches.saveVideoIds(queryKey, videoIds)
+      }
+      return videos.findVideos(videoIds)
+    })
+  }
+
+  /** Returns the ids in YouTube's order. A failed search is not counted against `userId`. */
+  private async importSearchResults(query: string, userId: string): Promise<string[]> {
+    const { quota, videos } = this.context
     await quota.consumeQuota(`user:${userId}`, DAILY_SEARCH_LIMIT_PER_USER).catch(error => {
       if (!hasErrorKind(error, 'quotaExceeded')) throw error
       throw createRefusal('liveSearchLimitReached', { limit: DAILY_SEARCH_LIMIT_PER_USER })
     })
     try {
-      return await this.shareSearch(query, queryKey)
+      const plainQuery = appendKaraokeKeyword(removeSearchOperators(query))
+      const { videoIds } = await this.youtube.fetchSearchPage(plainQuery)
+      await videos.saveVideos(await this.youtube.fetchPlayableVideos(videoIds))
+      return videoIds
     } catch (error) {
       await quota.refundQuota(`user:${userId}`)
       throw error
     }
-  }
-
-  /** Simultaneous requests for one query share one YouTube search. */
-  private shareSearch(query: string, queryKey: string): Promise<Video[]> {
-    const search =
-      this.pendingSearches.get(queryKey) ??
-      this.fetchVideos(query, queryKey).finally(() => this.pendingSearches.delete(queryKey))
-    this.pendingSearches.set(queryKey, search)
-    return search
-  }
-
-  private async fetchVideos(query: string, queryKey: string): Promise<Video[]> {
-    const { liveSearches, videos } = this.context
-    // An equal search can complete while this one waits for the user's budget.
-    const cachedVideoIds = await liveSearches.findVideoIds(queryKey)
-    if (cachedVideoIds) return videos.findVideos(cachedVideoIds)
-
-    const { videoIds } = await this.youtube.fetchSearchPage(appendKaraokeKeyword(query))
-    await videos.saveVideos(await this.youtube.fetchPlayableVideos(videoIds))
-    await liveSearches.saveVideoIds(queryKey, videoIds)
-    return videos.findVideos(videoIds)
   }
 }

@@ -44,7 +44,7 @@ async function maintainCatalog(
   if (await videos.isEmpty()) await sources.addSources(DEFAULT_SOURCES)
   const dueSources = (await sources.listSources()).filter(source => sources.isDue(source))
   const importer = new Importer(context, youtube, event => logImportEvent(logger, event))
-  await importer.importSources(dueSources)
+  await importer.importSources(dueSources, 'due')
 }
 
 /** Fills an empty catalogue, adds new uploads and refreshes metadata, in one process at a time. */

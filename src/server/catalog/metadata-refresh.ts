@@ -7,6 +7,7 @@ import { MAX_RESULT_COUNT, type YoutubeClient } from './youtube/youtube-client'
 /** YouTube allows metadata to be stored for 30 days. The margin covers outages and spent quota. */
 const REFRESH_AGE_MS = 23 * DAY_MS
 const EXPIRY_AGE_MS = 29 * DAY_MS
+const ERASE_BATCH_SIZE = 1000
 
 function createUnavailableVideo(videoId: string): Video {
   return { videoId, title: '', durationSec: 0, thumbUrl: '' }
@@ -38,7 +39,7 @@ export class MetadataRefresh {
     while (!this.signal.aborted) {
       const videoIds = await this.videos.listStaleVideoIds(
         EXPIRY_AGE_MS,
-        MAX_RESULT_COUNT,
+        ERASE_BATCH_SIZE,
         'playable'
       )
       if (videoIds.length === 0) return

@@ -1,45 +1,13 @@
 import { compact, union } from 'es-toolkit'
 import { LRUCache } from 'lru-cache'
-import { DataTypes, Op, type Model, type ModelStatic, type Sequelize } from 'sequelize'
+import { Op, type Sequelize } from 'sequelize'
 import { MINUTE_MS } from '../../shared/limits'
 import type { Genre, Video } from '../../shared/protocol/catalog'
 import type { Clock } from '../clock'
 import { runWithWriteLock } from './locks'
 import { deletePhrases, insertPhrases } from './search/index-writer'
-import { createSearchDocument, getGenreTag, type SearchDocument } from './search/search-document'
-
-interface VideoRow extends Video, SearchDocument {
-  /** Rises in import order. */
-  rowId: number
-  /** Separated by spaces. */
-  genreTags: string
-  /** No copy of this video's metadata, in any table, is older. */
-  refreshedAt: Date
-}
-
-type VideoModel = ModelStatic<Model<VideoRow> & VideoRow>
-
-function defineVideoModel(sequelize: Sequelize): VideoModel {
-  return sequelize.define(
-    'CatalogVideo',
-    {
-      rowId: { type: DataTypes.INTEGER, primaryKey: true },
-      videoId: DataTypes.STRING,
-      title: DataTypes.STRING,
-      durationSec: DataTypes.INTEGER,
-      thumbUrl: DataTypes.STRING,
-      genreTags: DataTypes.STRING,
-      segments: DataTypes.TEXT,
-      searchText: DataTypes.TEXT,
-      refreshedAt: DataTypes.DATE(3)
-    },
-    { tableName: 'catalog_videos' }
-  )
-}
-
-export function pickVideoFields({ videoId, title, durationSec, thumbUrl }: Video): Video {
-  return { videoId, title, durationSec, thumbUrl }
-}
+import { getGenreTag } from './search/search-document'
+import { createVideoRow, defineVideoModel, type VideoModel } from './video-model'
 
 /**
  * Stores video metadata and keeps the search index in step with it. A row with an empty `title` is
@@ -87,6 +55,7 @@ export class VideoStore {
   async saveVideos(videos: Video[], genre: Genre | null = null): Promise<void> {
     if (videos.length === 0) return
     const videoIds = videos.map(video => video.videoId)
+    const refreshedAt = new Date(this.clock.getTime())
     await runWithWriteLock(this.sequelize, async transaction => {
       const storedRows = await this.model.findAll({
         where: { videoId: videoIds },
@@ -100,7 +69,7 @@ export class VideoStore {
         const storedRow = storedRowsById.get(video.videoId)
         const storedTags = compact(storedRow?.genreTags.split(' ') ?? [])
         const genreTags = union(storedTags, genre ? [getGenreTag(genre)] : [])
-        return this.createRow(video, storedRow?.rowId ?? ++lastRowId, genreTags)
+        return createVideoRow(video, storedRow?.rowId ?? ++lastRowId, genreTags, refreshedAt)
       })
       await this.model.bulkCreate(rows, {
         updateOnDuplicate: [
@@ -147,15 +116,5 @@ export class VideoStore {
     await runWithWriteLock(this.sequelize, transaction =>
       this.model.update({ refreshedAt }, { where: { videoId: videoIds }, transaction })
     )
-  }
-
-  private createRow(video: Video, rowId: number, genreTags: string[]): VideoRow {
-    return {
-      ...video,
-      ...createSearchDocument(video.title, genreTags),
-      rowId,
-      genreTags: genreTags.join(' '),
-      refreshedAt: new Date(this.clock.getTime())
-    }
   }
 }

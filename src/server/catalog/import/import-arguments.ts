@@ -8,18 +8,21 @@ import {
   containsLink,
   isValidSearchQuery
 } from '../../../shared/search-query'
+import type { Environment } from '../../config'
 import { StartupError } from '../../startup-error'
 import { findYoutubeUrl } from '../youtube/links'
 import type { Source, SourceKind } from './source'
 
 export const USAGE = `Usage: npm run catalog:import -- [options]
+       node dist/server/import-catalog.js [options]
 
   --channel <id, @handle or URL>  Import a channel's uploads
   --playlist <id or URL>          Import a playlist
   --query <text>                  Import the first results of a YouTube search
   --genre <genre>                 Assign one of: ${GENRES.join(', ')}
 
-The first three options can be repeated. With none, the default sources are imported.`
+The first three options can be repeated. With none, the default sources are imported.
+Put quotation marks around a URL and around text that has spaces.`
 
 const OPTIONS = {
   channel: { type: 'string', multiple: true },
@@ -33,6 +36,10 @@ const CHANNEL_ID_PATTERN = /^UC[\w-]{22}$/
 const HANDLE_PATTERN = /^@?([\p{L}\p{M}\p{N}_.·-]{1,100})$/u
 const CHANNEL_PATH_PATTERN = /^\/(?:channel\/([\w-]+)|(@[^/]+|user\/[^/]+))/
 const PLAYLIST_ID_PATTERN = /^[\w-]{2,100}$/
+/** `RDCLAK` ids are YouTube Music's fixed playlists. */
+const MIX_ID_PATTERN = /^RD(?!CLAK)/
+/** Quotation marks that the shell kept, and the brackets that mail clients put around a URL. */
+const ENCLOSING_CHARACTERS = /^['"‘“<](.*)['"’”>]$/
 
 function parseChannel(text: string): string {
   if (CHANNEL_ID_PATTERN.test(text)) return text
@@ -49,6 +56,11 @@ function parseChannel(text: string): string {
 
 function parsePlaylist(text: string): string {
   const playlistId = findYoutubeUrl(text)?.searchParams.get('list') ?? text.split('&')[0]
+  if (playlistId?.match(MIX_ID_PATTERN)) {
+    throw new StartupError(
+      `--playlist "${text}" is a YouTube Mix, which has no fixed list of videos.`
+    )
+  }
   if (playlistId && PLAYLIST_ID_PATTERN.test(playlistId)) return playlistId
   throw new StartupError(
     `--playlist "${text}" must be a playlist id or a URL with a list parameter.`
@@ -84,6 +96,18 @@ function parseOptions(commandArguments: string[]): OptionValues {
   }
 }
 
+/**
+ * npm turns an option that precedes `--` into an environment variable. Ignoring it would spend the
+ * day's quota on the default sources.
+ */
+export function rejectNpmOptions(environment: Environment): void {
+  const name = Object.keys(OPTIONS).find(option => environment[`npm_config_${option}`])
+  if (!name) return
+  throw new StartupError(
+    `npm did not forward --${name}. Put "--" before it: npm run catalog:import -- --${name} <value>`
+  )
+}
+
 /** Empty `sources` selects the default sources. Throws a `StartupError` for an invalid argument. */
 export function parseImportArguments(commandArguments: string[]): {
   isHelpRequested: boolean
@@ -94,7 +118,7 @@ export function parseImportArguments(commandArguments: string[]): {
   const sources = REFERENCE_PARSERS.flatMap(([kind, parseReference]) =>
     (values[kind] ?? []).map(text => ({
       kind,
-      reference: parseReference(normalizeText(text)),
+      reference: parseReference(normalizeText(text).replace(ENCLOSING_CHARACTERS, '$1')),
       genre
     }))
   )

@@ -47,10 +47,9 @@ export async function runImportCommand(
   requestedSources: Source[],
   output: Pick<Console, 'log' | 'error'>
 ): Promise<boolean> {
-  for (const source of requestedSources) await context.sources.requestFullImport(source)
-  const pendingSources = await context.sources.addSources(
-    requestedSources.length > 0 ? requestedSources : DEFAULT_SOURCES
-  )
+  const mode = requestedSources.length > 0 ? 'forced' : 'due'
+  const pendingSources = mode === 'forced' ? [...requestedSources] : [...DEFAULT_SOURCES]
+  await context.sources.addSources(pendingSources)
 
   let addedCount = 0
   let hasFailed = false
@@ -63,10 +62,10 @@ export async function runImportCommand(
     output[event.type === 'failed' ? 'error' : 'log'](line)
   })
 
-  await importer.importSources(pendingSources.splice(0))
+  await importer.importSources(pendingSources.splice(0), mode)
   while (pendingSources.length > 0 && !hasFailed) {
     await setTimeout(LOCK_POLL_INTERVAL_MS)
-    await importer.importSources(pendingSources.splice(0))
+    await importer.importSources(pendingSources.splice(0), mode)
   }
   output.log(`Videos added: ${addedCount}. ${await describeQuotaUsage(context)}`)
   return !hasFailed

@@ -3,7 +3,7 @@ import type { CatalogContext } from '../catalog-context'
 import { runUnlessLocked } from '../locks'
 import type { YoutubeClient } from '../youtube/youtube-client'
 import { hasErrorKind, YoutubeError } from '../youtube/youtube-error'
-import type { Source } from './source'
+import { describeSource, type Source } from './source'
 import { fetchSourcePage } from './source-pages'
 import { FIRST_PAGE_STATE, type StoredSource } from './source-store'
 
@@ -13,13 +13,16 @@ export interface PageCounts {
   unplayableCount: number
 }
 
-export type ImportEvent = { source: StoredSource } & (
+export type ImportEvent = { source: Source } & (
   | { type: 'page'; pageNumber: number; counts: PageCounts }
   | { type: 'completed' | 'upToDate' }
   /** Another process is importing the source. */
   | { type: 'locked' }
   | { type: 'failed'; error: YoutubeError }
 )
+
+/** `due` skips a source that is up to date. `forced` reads it again and applies its genre. */
+export type ImportMode = 'due' | 'forced'
 
 /** Imports sources page by page. A later run, in any process, resumes at the first unsaved page. */
 export class Importer {
@@ -29,13 +32,17 @@ export class Importer {
     private readonly reportEvent: (event: ImportEvent) => void | Promise<void>
   ) {}
 
-  /** Imports the sources that are due. Stops at a failure that the remaining sources would share. */
-  async importSources(sources: StoredSource[]): Promise<void> {
+  /** `sources` must be stored. Stops at a failure that the remaining sources would share. */
+  async importSources(sources: Source[], mode: ImportMode): Promise<void> {
     let hasSearchQuota = true
     for (const source of sources) {
       if (source.kind === 'query' && !hasSearchQuota) continue
       try {
-        await this.importSource(source)
+        const lockName = `catalog-source:${describeSource(source)}`
+        const hasRun = await runUnlessLocked(this.context.sequelize, lockName, () =>
+          this.importSource(source, mode)
+        )
+        if (!hasRun) await this.reportEvent({ type: 'locked', source })
       } catch (error) {
         if (!(error instanceof YoutubeError)) throw error
         await this.reportEvent({ type: 'failed', source, error })
@@ -46,22 +53,25 @@ export class Importer {
     }
   }
 
-  private async importSource(source: StoredSource): Promise<void> {
-    const { sequelize, sources } = this.context
-    const hasRun = await runUnlessLocked(sequelize, `catalog-source:${source.id}`, async () => {
-      // Another process may have advanced the source since it was listed.
-      const currentSource = await sources.findSource(source.id)
-      if (!currentSource || !sources.isDue(currentSource)) {
-        return this.reportEvent({ type: 'upToDate', source })
-      }
-      await sources.updateSource(currentSource, { attemptedAt: this.getDate() })
-      await this.runPass(currentSource).catch(async error => {
-        if (!hasErrorKind(error, 'invalidPageToken')) throw error
-        await this.runPass(await sources.updateSource(currentSource, FIRST_PAGE_STATE))
-      })
-      await this.reportEvent({ type: 'completed', source })
+  private async importSource(source: Source, mode: ImportMode): Promise<void> {
+    const { sources } = this.context
+    const storedSource = await sources.findSource(source)
+    if (!storedSource) throw new YoutubeError('notFound', `The ${source.kind} was not found`)
+    if (mode === 'due' && !sources.isDue(storedSource)) {
+      return this.reportEvent({ type: 'upToDate', source })
+    }
+
+    // A new genre must also reach the videos of earlier passes.
+    const hasNewGenre = mode === 'forced' && source.genre && source.genre !== storedSource.genre
+    const startedSource = await sources.updateSource(storedSource, {
+      attemptedAt: this.getDate(),
+      ...(hasNewGenre && { ...FIRST_PAGE_STATE, genre: source.genre, stopVideoId: null })
     })
-    if (!hasRun) await this.reportEvent({ type: 'locked', source })
+    await this.runPass(startedSource).catch(async error => {
+      if (!hasErrorKind(error, 'invalidPageToken')) throw error
+      await this.runPass(await sources.updateSource(startedSource, FIRST_PAGE_STATE))
+    })
+    await this.reportEvent({ type: 'completed', source })
   }
 
   private async runPass(initialSource: StoredSource): Promise<void> {
@@ -93,11 +103,12 @@ export class Importer {
     }
   }
 
-  /** Forgets a source that was never found. One that has disappeared is tried again in a day. */
-  private async handleMissingSource(source: StoredSource): Promise<void> {
+  /** Deletes a source that was never found. One that has disappeared is tried again in a day. */
+  private async handleMissingSource(source: Source): Promise<void> {
     const { sources } = this.context
-    if (source.completedAt) await sources.updateSource(source, { completedAt: this.getDate() })
-    else await sources.deleteSource(source.id)
+    const storedSource = await sources.findSource(source)
+    if (!storedSource?.completedAt) return sources.deleteSource(source)
+    await sources.updateSource(storedSource, { ...FIRST_PAGE_STATE, completedAt: this.getDate() })
   }
 
   private getDate(): Date {

@@ -50,25 +50,9 @@ export class SourceStore {
     )
   }
 
-  /** Returns `sources` with their state. A source that is already stored is left as it is. */
-  async addSources(sources: Source[]): Promise<StoredSource[]> {
+  /** A source that is already stored is left as it is. */
+  async addSources(sources: Source[]): Promise<void> {
     await this.model.bulkCreate(sources, { ignoreDuplicates: true })
-    const storedSources = await this.listSources()
-    return sources.flatMap(({ kind, reference }) =>
-      storedSources.filter(stored => stored.kind === kind && stored.reference === reference)
-    )
-  }
-
-  /** Makes `source` due for a full pass. An incomplete pass with the same genre is kept. */
-  async requestFullImport(source: Source): Promise<void> {
-    for (const stored of await this.addSources([source])) {
-      const genre = source.genre ?? stored.genre
-      if (!stored.completedAt && genre === stored.genre) continue
-      await this.model.update(
-        { ...FIRST_PAGE_STATE, genre, stopVideoId: null, completedAt: null },
-        { where: { id: stored.id } }
-      )
-    }
   }
 
   /** The least recently attempted come first, so a failing source cannot block the others. */
@@ -76,22 +60,22 @@ export class SourceStore {
     return this.model.findAll({ order: ['attemptedAt', 'id'], raw: true })
   }
 
-  findSource(id: number): Promise<StoredSource | null> {
-    return this.model.findByPk(id, { raw: true })
+  findSource({ kind, reference }: Source): Promise<StoredSource | null> {
+    return this.model.findOne({ where: { kind, reference }, raw: true })
   }
 
   /** A query is not repeated daily, because it would spend the searches that users need. */
-  isDue({ kind, completedAt }: StoredSource): boolean {
-    if (!completedAt) return true
+  isDue({ kind, pageToken, completedAt }: StoredSource): boolean {
+    if (pageToken || !completedAt) return true
     return kind !== 'query' && this.clock.getTime() - completedAt.getTime() >= DAY_MS
   }
 
-  async updateSource(source: StoredSource, changes: Partial<SourceState>): Promise<StoredSource> {
+  async updateSource(source: StoredSource, changes: Partial<StoredSource>): Promise<StoredSource> {
     await this.model.update(changes, { where: { id: source.id } })
     return { ...source, ...changes }
   }
 
-  async deleteSource(id: number): Promise<void> {
-    await this.model.destroy({ where: { id } })
+  async deleteSource({ kind, reference }: Source): Promise<void> {
+    await this.model.destroy({ where: { kind, reference } })
   }
 }

@@ -1,8 +1,5 @@
-import { chunk, sortBy } from 'es-toolkit'
 import type { Sequelize, Transaction } from 'sequelize'
 import { listPhrases, type SearchDocument } from './search-document'
-
-const MAX_INSERT_ROW_COUNT = 5000
 
 type IndexedVideo = SearchDocument & { rowId: number }
 
@@ -24,10 +21,11 @@ export async function insertPhrases(
   transaction: Transaction
 ): Promise<void> {
   const rows = videos.flatMap(({ rowId, segments, searchText }) =>
-    listPhrases(segments).map(phrase => ({ phrase, rowId, searchText }))
+    listPhrases(segments).map(phrase => [phrase, rowId, searchText])
   )
-  // Inserting in key order loads each index page once.
-  for (const batch of chunk(sortBy(rows, ['phrase']), MAX_INSERT_ROW_COUNT)) {
-    await sequelize.getQueryInterface().bulkInsert('catalog_phrases', batch, { transaction })
-  }
+  if (rows.length === 0) return
+  await sequelize.query('INSERT INTO catalog_phrases (phrase, rowId, searchText) VALUES :rows', {
+    replacements: { rows },
+    transaction
+  })
 }

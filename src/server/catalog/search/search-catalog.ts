@@ -1,7 +1,7 @@
 import type { VideoPage } from '../../../shared/protocol/catalog'
 import { normalizeSearchText } from '../../../shared/search-text'
+import { pickVideoFields } from '../video-model'
 import type { VideoQuery } from '../video-search'
-import { pickVideoFields } from '../video-store'
 import { findClosestMatches } from './closest-matches'
 import { iterateExactMatches, type Match } from './exact-matches'
 import { decodeCursor, encodeCursor } from './search-cursor'

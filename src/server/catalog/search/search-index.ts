@@ -44,7 +44,7 @@ export class SearchIndex {
       `SELECT CONVERT(phrase USING utf8mb4) AS phrase, ${VIDEO_COLUMNS}
        FROM (
          SELECT phrase, rowId FROM catalog_phrases
-         WHERE ${this.buildRangeCondition(rangeTerm)} AND ${this.buildFilterCondition(filter)}
+         WHERE ${this.buildFilterCondition(filter)} AND ${this.buildRangeCondition(rangeTerm)}
            AND (phrase > :phrase OR (phrase = :phrase AND rowId > :rowId))
          ORDER BY phrase, rowId LIMIT :limit
        ) AS matches JOIN catalog_videos USING (rowId)
@@ -119,7 +119,7 @@ export class SearchIndex {
   }
 
   private buildTermCondition(term: string): string {
-    return `searchText LIKE ${this.sequelize.escape(`% ${term}%`)}`
+    return `INSTR(searchText, ${this.sequelize.escape(` ${term}`)}) > 0`
   }
 
   private buildFilterCondition({ requiredTerms, excludedTerm }: TermFilter): string {

@@ -8,6 +8,10 @@ export type QuotaBucket = 'units' | 'searches' | 'lookups' | `user:${string}`
 /** YouTube resets quotas at midnight Pacific Time. The `sv-SE` locale writes YYYY-MM-DD. */
 const QUOTA_DAY_FORMAT = new Intl.DateTimeFormat('sv-SE', { timeZone: 'America/Los_Angeles' })
 
+function createQuotaError(bucket: QuotaBucket, limit: number): YoutubeError {
+  return new YoutubeError('quotaExceeded', `The daily limit of ${limit} ${bucket} is reached`)
+}
+
 /** Daily counters in the database, shared by every server process and manual import. */
 export class QuotaStore {
   constructor(
@@ -27,9 +31,12 @@ export class QuotaStore {
        WHERE day = :day AND bucket = :bucket AND usedCount < :limit`,
       { replacements, type: QueryTypes.BULKUPDATE }
     )
-    if (updatedRowCount === 0) {
-      throw new YoutubeError('quotaExceeded', `Today's quota of ${limit} ${bucket} is used`)
-    }
+    if (updatedRowCount === 0) throw createQuotaError(bucket, limit)
+  }
+
+  /** Like `consumeQuota`, but counts nothing. */
+  async requireQuota(bucket: QuotaBucket, limit: number): Promise<void> {
+    if ((await this.getUsedCount(bucket)) >= limit) throw createQuotaError(bucket, limit)
   }
 
   async refundQuota(bucket: QuotaBucket): Promise<void> {

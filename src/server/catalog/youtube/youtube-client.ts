@@ -1,5 +1,5 @@
 import { youtube, type MethodOptions, type youtube_v3 } from '@googleapis/youtube'
-import { compact, retry, uniq } from 'es-toolkit'
+import { compact, isPlainObject, retry, uniq } from 'es-toolkit'
 import type { Video } from '../../../shared/protocol/catalog'
 import type { CatalogConfig } from '../catalog-config'
 import type { QuotaStore } from './quota-store'
@@ -100,13 +100,20 @@ export class YoutubeClient {
     bucket: 'units' | 'searches',
     callMethod: (options: MethodOptions) => Promise<{ data: Data }>
   ): Promise<Data> {
-    const { config, policy } = this
-    const dailyQuota =
-      bucket === 'units' ? config.YOUTUBE_DAILY_UNITS : config.YOUTUBE_DAILY_SEARCHES
+    const { config, policy, quota } = this
+    const limits = {
+      units: Math.ceil(config.YOUTUBE_DAILY_UNITS * policy.quotaShare),
+      searches: Math.ceil(config.YOUTUBE_DAILY_SEARCHES * policy.quotaShare)
+    }
     return retry(
       async () => {
-        await this.quota.consumeQuota(bucket, Math.ceil(dailyQuota * policy.quotaShare))
-        return this.sendAttempt(callMethod)
+        // Search results are unusable without one unit for their metadata.
+        if (bucket === 'searches') await quota.requireQuota('units', limits.units)
+        await quota.consumeQuota(bucket, limits[bucket])
+        const data = await this.sendAttempt(callMethod)
+        // A proxy's HTML page would otherwise read as a list without items.
+        if (isPlainObject(data)) return data
+        throw new YoutubeError('transient', 'The response from YOUTUBE_API_URL is not JSON')
       },
       {
         retries: policy.retryCount,

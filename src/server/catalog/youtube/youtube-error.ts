@@ -2,11 +2,12 @@ import * as z from 'zod'
 
 export type YoutubeErrorKind =
   | 'quotaExceeded'
+  /** A channel or playlist is missing or private. */
   | 'notFound'
   | 'invalidPageToken'
   /** A timeout, a network failure, a short-term rate limit or a 5xx status. */
   | 'transient'
-  /** Any other 4xx status, such as an invalid key. */
+  /** Any other 4xx status, such as for an invalid key or a wrong `YOUTUBE_API_URL`. */
   | 'rejected'
 
 /** Holds neither the request URL nor the API key, so it is safe to log. */
@@ -40,7 +41,8 @@ function classifyResponse(status: number, reason: string, message: string): Yout
     return /per day/i.test(message) ? 'quotaExceeded' : 'transient'
   }
   if (reason === 'invalidPageToken') return 'invalidPageToken'
-  if (status === 404 || reason === 'playlistItemsNotAccessible') return 'notFound'
+  // Such as `channelForbidden`, `playlistItemsNotAccessible` and `watchLaterNotAccessible`.
+  if (/^(channel|playlist|watch)/.test(reason)) return 'notFound'
   return status >= 400 && status < 500 ? 'rejected' : 'transient'
 }
 
