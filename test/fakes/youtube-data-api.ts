@@ -12,7 +12,7 @@ import {
   type YoutubeVideo
 } from './youtube-data-api-resources'
 
-const API_KEY = 'fake-youtube-api-key'
+export const FAKE_API_KEY = 'fake-youtube-api-key'
 const MAX_RESULT_COUNT = 50
 
 export interface ApiRequest {
@@ -55,7 +55,7 @@ export class FakeYoutubeDataApi {
 
   /** The variables that point a server or an import at this fake. */
   get environment() {
-    return { YOUTUBE_API_URL: this.url, YOUTUBE_API_KEY: API_KEY }
+    return { YOUTUBE_API_URL: this.url, YOUTUBE_API_KEY: FAKE_API_KEY }
   }
 
   async start() {
@@ -122,7 +122,7 @@ export class FakeYoutubeDataApi {
   }
 
   private listResources({ resource, params }: ApiRequest) {
-    if (params.key !== API_KEY) return API_FAILURES.keyInvalid
+    if (params.key !== FAKE_API_KEY) return API_FAILURES.keyInvalid
     if (!params.part) return API_FAILURES.invalidParameter
     if (resource === 'channels') return this.listChannels(params)
     if (resource === 'videos') return this.listVideos(params)
