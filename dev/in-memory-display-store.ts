@@ -31,6 +31,10 @@ export class InMemoryDisplayStore implements DisplayStore {
     return this.records.get(displayId)?.display ?? null
   }
 
+  async findDisplays(displayIds: string[]): Promise<StoredDisplay[]> {
+    return displayIds.flatMap(id => this.records.get(id)?.display ?? [])
+  }
+
   async findDisplayByTokenHash(tokenHash: string): Promise<StoredDisplay | null> {
     const record = [...this.records.values()].find(record => record.tokenHash === tokenHash)
     return record?.display ?? null
@@ -66,10 +70,6 @@ export class InMemoryDisplayStore implements DisplayStore {
 
   async renewPresence(displayIds: string[], now: number): Promise<void> {
     for (const record of displayIds.flatMap(id => this.records.get(id) ?? [])) record.lastSeen = now
-  }
-
-  async listOfflineDisplayIds(displayIds: string[]): Promise<string[]> {
-    return displayIds.filter(id => this.records.get(id)?.display.connectionId === null)
   }
 
   async listDueDisplays(now: number, seenCutoff: number): Promise<DueDisplay[]> {

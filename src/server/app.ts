@@ -16,6 +16,7 @@ import type { VideoSearch } from './catalog/video-search'
 import type { Clock } from './clock'
 import type { ServerConfig } from './config'
 import type { ServerContext } from './context'
+import { enableQueryTimeout } from './database/timeouts'
 import { ApiRouter } from './http/api-router'
 import { createErrorHandler } from './http/error-handler'
 import { createLinkAssociationRouter } from './http/link-associations'
@@ -28,7 +29,7 @@ import type { Logger } from './logger'
 import { addPlaylistRoutes } from './playlists/playlist-routes'
 import { createPlaylistStore } from './playlists/playlist-store'
 import { createRateLimits } from './rate-limits'
-import { connectRedis } from './redis'
+import { closeRedis, connectRedis } from './redis'
 import { mountRooms } from './rooms'
 import type { RoomService } from './rooms/room-service'
 import type { RoomStore } from './rooms/room-store'
@@ -66,8 +67,9 @@ async function createContext({
   clock,
   sequelize
 }: AppDependencies): Promise<ServerContext> {
+  enableQueryTimeout(sequelize)
   const redis = config.REDIS_URL
-    ? await connectRedis(config.REDIS_URL, `${sequelize.getDatabaseName()}:`, logger)
+    ? await connectRedis(config.REDIS_URL, sequelize.getDatabaseName(), logger)
     : null
   const rateLimits = createRateLimits(redis)
   const sessions = createSessionStore(sequelize, clock)
@@ -120,7 +122,7 @@ export async function createApp(dependencies: AppDependencies): Promise<App> {
     async close() {
       await context.scheduler.stop()
       await rooms.close()
-      context.redis?.disconnect()
+      if (context.redis) closeRedis(context.redis)
       await sequelize.close()
     }
   }

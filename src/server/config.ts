@@ -1,4 +1,5 @@
 import dotenv from 'dotenv'
+import { attempt } from 'es-toolkit'
 import * as z from 'zod'
 import { StartupError } from './startup-error'
 
@@ -8,11 +9,20 @@ export const commaSeparatedSchema = z
   .string()
   .transform(text => text.split(/[\s,]+/).filter(Boolean))
 
+const PERCENT_ENCODING_MESSAGE =
+  'must have its special characters percent-encoded, such as % as %25'
+
+function isPercentEncoded(url: string): boolean {
+  const [error] = attempt(() => decodeURIComponent(url))
+  return !error
+}
+
 /** The settings of `createApp`. An entry point adds the settings of the services it hands in. */
 export const serverConfigSchema = z.object({
   DATABASE_URL: z
     .url({ protocol: /^mysql$/, error: 'must be a mysql:// URL' })
-    .regex(/\/\/[^/]+\/[\w-]+(\?.*)?$/, 'must end with a database name'),
+    .regex(/\/\/[^/]+\/[\w-]+(\?.*)?$/, 'must end with a database name')
+    .refine(isPercentEncoded, PERCENT_ENCODING_MESSAGE),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
     .transform(url => new URL(url).origin),
@@ -20,6 +30,7 @@ export const serverConfigSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   REDIS_URL: z
     .url({ protocol: /^rediss?$/, error: 'must be a redis:// or rediss:// URL' })
+    .refine(isPercentEncoded, PERCENT_ENCODING_MESSAGE)
     .optional(),
   TRUSTED_PROXIES: commaSeparatedSchema
     .pipe(

@@ -1,4 +1,3 @@
-import type { Redis } from 'ioredis'
 import type { Sequelize } from 'sequelize'
 import type { SessionStore } from './auth/session-store'
 import type { Clock } from './clock'
@@ -7,6 +6,7 @@ import type { ApiRouter } from './http/api-router'
 import type { JobScheduler } from './job-scheduler'
 import type { Logger } from './logger'
 import type { RateLimits } from './rate-limits'
+import type { RedisConnections } from './redis'
 
 /** The services that `createApp` shares with every feature. */
 export interface ServerContext {
@@ -14,7 +14,7 @@ export interface ServerContext {
   logger: Logger
   clock: Clock
   sequelize: Sequelize
-  redis: Redis | null
+  redis: RedisConnections | null
   rateLimits: RateLimits
   sessions: SessionStore
   api: ApiRouter

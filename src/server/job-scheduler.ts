@@ -1,6 +1,10 @@
 import { setTimeout } from 'node:timers/promises'
 import { Mutex } from 'async-mutex'
+import { MINUTE_MS } from '../shared/limits'
 import type { Logger } from './logger'
+
+/** In an outage a job can fail several times a second. */
+const FAILURE_LOG_INTERVAL_MS = MINUTE_MS
 
 /** A job finds its due work in the database, so extra runs and other processes repeat nothing. */
 export interface PeriodicJob {
@@ -38,10 +42,13 @@ export class JobScheduler {
 
   private async repeatJob(job: PeriodicJob, runJob: () => Promise<void>): Promise<void> {
     const { signal } = this.abortController
+    let failureLoggedAt = -Infinity
     while (!signal.aborted) {
-      await runJob().catch(error =>
+      await runJob().catch(error => {
+        if (performance.now() - failureLoggedAt < FAILURE_LOG_INTERVAL_MS) return
+        failureLoggedAt = performance.now()
         this.logger.error({ error, job: job.name }, 'Periodic job failed')
-      )
+      })
       await setTimeout(job.intervalMs, undefined, { signal })
     }
   }

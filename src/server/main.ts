@@ -26,7 +26,9 @@ await runEntryPoint(async () => {
   const config = parseConfig(productionConfigSchema, readEnvironment())
   const logger = createLogger(config.LOG_LEVEL)
   const sequelize = await connectDatabase(config.DATABASE_URL)
-  await migrateDatabase(sequelize)
+  for (const migration of await migrateDatabase(sequelize)) {
+    logger.info({ migration }, 'Migration applied')
+  }
 
   const catalog = createCatalog({ config, logger, clock, sequelize })
   const app = await createApp({

@@ -1,7 +1,7 @@
-import type { Redis } from 'ioredis'
 import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible'
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../shared/limits'
 import { createRefusal, type ErrorCode, type RefusalError } from '../shared/protocol/errors'
+import { throwRedisOutage, type RedisConnections } from './redis'
 
 interface RateLimitRule {
   name: string
@@ -15,35 +15,34 @@ export class RateLimit {
 
   constructor(
     private readonly rule: RateLimitRule,
-    redis: Redis | null
+    redis: RedisConnections | null
   ) {
-    const options = {
-      keyPrefix: rule.name,
-      points: rule.limit,
-      duration: rule.windowMs / SECOND_MS
-    }
+    const options = { points: rule.limit, duration: rule.windowMs / SECOND_MS }
     this.limiter = redis
-      ? new RateLimiterRedis({ ...options, storeClient: redis })
+      ? new RateLimiterRedis({
+          ...options,
+          storeClient: redis.client,
+          keyPrefix: `${redis.namespace}:${rule.name}`
+        })
       : new RateLimiterMemory(options)
   }
 
   /** Counts one use of `key`, and throws a refusal when that use is past the limit. */
   async consumePoint(key: string): Promise<void> {
-    try {
-      await this.limiter.consume(key)
-    } catch (rejection) {
-      throw rejection instanceof RateLimiterRes ? this.createLimitRefusal(rejection) : rejection
-    }
+    await this.limiter.consume(key).catch(rejection => {
+      if (rejection instanceof RateLimiterRes) throw this.createLimitRefusal(rejection)
+      throwRedisOutage(rejection)
+    })
   }
 
   /** Returns one counted use to `key`. */
   async refundPoint(key: string): Promise<void> {
-    await this.limiter.reward(key)
+    await this.limiter.reward(key).catch(throwRedisOutage)
   }
 
   /** Throws a refusal when `key` has no use left, without counting one. */
   async assertPointAvailable(key: string): Promise<void> {
-    const usage = await this.limiter.get(key)
+    const usage = await this.limiter.get(key).catch(throwRedisOutage)
     if (usage && usage.remainingPoints === 0) throw this.createLimitRefusal(usage)
   }
 
@@ -65,7 +64,7 @@ const RULES = {
 export type RateLimits = Record<keyof typeof RULES, RateLimit>
 
 /** Counts in Redis when `redis` is given, so that processes share the limits. */
-export function createRateLimits(redis: Redis | null): RateLimits {
+export function createRateLimits(redis: RedisConnections | null): RateLimits {
   const entries = Object.entries(RULES).map(([name, rule]) => [
     name,
     new RateLimit({ name, ...rule }, redis)

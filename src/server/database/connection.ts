@@ -1,31 +1,30 @@
-import { ConnectionError, Sequelize } from 'sequelize'
-import { StartupError } from '../startup-error'
+import { Sequelize, type Options } from 'sequelize'
+import { OUTAGE_TIMEOUT_MS } from '../outage'
+import { createConnectionError } from '../startup-error'
+import { configureSession, IDLE_SESSION_TIMEOUT_MS } from './timeouts'
 
-const CONNECT_TIMEOUT_MS = 5000
 const MAX_CONNECTION_COUNT = 20
-
-function redactPassword(databaseUrl: string): string {
-  const url = new URL(databaseUrl)
-  url.password = ''
-  url.search = ''
-  return url.href
-}
+/** The pool closes an idle connection before MySQL does. */
+const IDLE_CONNECTION_TIMEOUT_MS = (2 / 3) * IDLE_SESSION_TIMEOUT_MS
 
 /** Opens a connection pool. Throws a `StartupError` when the database does not answer. */
 export async function connectDatabase(databaseUrl: string): Promise<Sequelize> {
-  const sequelize = new Sequelize(databaseUrl, {
+  const options: Options & { keepDefaultTimezone: boolean } = {
     logging: false,
     define: { timestamps: false },
-    pool: { max: MAX_CONNECTION_COUNT, acquire: 2 * CONNECT_TIMEOUT_MS },
-    dialectOptions: { connectTimeout: CONNECT_TIMEOUT_MS }
-  })
-  try {
-    await sequelize.authenticate()
-  } catch (error) {
-    if (!(error instanceof ConnectionError)) throw error
-    throw new StartupError(
-      `Cannot connect to DATABASE_URL (${redactPassword(databaseUrl)}): ${error.message || error.name}`
-    )
+    pool: {
+      max: MAX_CONNECTION_COUNT,
+      acquire: OUTAGE_TIMEOUT_MS,
+      idle: IDLE_CONNECTION_TIMEOUT_MS
+    },
+    dialectOptions: { connectTimeout: OUTAGE_TIMEOUT_MS },
+    // `configureSession` sets the time zone, because Sequelize's own statement has no timeout.
+    keepDefaultTimezone: true,
+    hooks: { afterConnect: configureSession }
   }
+  const sequelize = new Sequelize(databaseUrl, options)
+  await sequelize.authenticate().catch(error => {
+    throw createConnectionError('DATABASE_URL', databaseUrl, error)
+  })
   return sequelize
 }

@@ -1,32 +1,35 @@
-import { QueryTypes, type QueryInterface, type Sequelize } from 'sequelize'
+import type { QueryInterface, Sequelize } from 'sequelize'
 import { SequelizeStorage, Umzug } from 'umzug'
 import { StartupError } from '../startup-error'
 import { migrations } from './migrations'
+import { runUnlessLocked } from './named-lock'
 
 const LOCK_TIMEOUT_SEC = 120
-const LOCK_NAME_SQL = "CONCAT('migrate:', SHA1(DATABASE()))"
 
-/** Applies pending migrations. A named lock serializes processes that start at the same time. */
-export async function migrateDatabase(sequelize: Sequelize): Promise<void> {
+/**
+ * Applies pending migrations and returns their names. A named lock serializes processes that start
+ * at the same time.
+ */
+export async function migrateDatabase(sequelize: Sequelize): Promise<string[]> {
   const umzug = new Umzug<QueryInterface>({
     migrations,
     context: sequelize.getQueryInterface(),
     storage: new SequelizeStorage({ sequelize, tableName: 'migrations' }),
     logger: undefined
   })
-  // The transaction only reserves one connection, which owns the lock.
-  await sequelize.transaction(async transaction => {
-    const lock = await sequelize.query<{ isAcquired: number }>(
-      `SELECT GET_LOCK(${LOCK_NAME_SQL}, ${LOCK_TIMEOUT_SEC}) AS isAcquired`,
-      { transaction, type: QueryTypes.SELECT, plain: true }
-    )
-    if (!lock?.isAcquired) {
-      throw new StartupError(`Another process held the migration lock for ${LOCK_TIMEOUT_SEC} s.`)
-    }
-    try {
-      await umzug.up()
-    } finally {
-      await sequelize.query(`DO RELEASE_LOCK(${LOCK_NAME_SQL})`, { transaction })
-    }
+  const appliedNames: string[] = []
+  umzug.on('migrated', ({ name }) => void appliedNames.push(name))
+
+  const hasRun = await runUnlessLocked(
+    sequelize,
+    'migrate',
+    () => umzug.up(),
+    LOCK_TIMEOUT_SEC
+  ).catch(error => {
+    throw new StartupError(`Cannot migrate the database of DATABASE_URL: ${error.message}`)
   })
+  if (!hasRun) {
+    throw new StartupError(`Another process held the migration lock for ${LOCK_TIMEOUT_SEC} s.`)
+  }
+  return appliedNames
 }

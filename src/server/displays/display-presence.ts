@@ -1,15 +1,19 @@
-import { getActorChannel } from '../realtime/channels'
+import { isEqual, keyBy } from 'es-toolkit'
+import type { TvState } from '../../shared/protocol/displays'
 import { PING_TIMEOUT_MS } from '../realtime/socket-server'
 import type { ClientSocket } from '../realtime/socket-types'
 import { changeDisplayConnection } from '../rooms/commands/display-commands'
 import { KeyedMutex } from '../rooms/keyed-mutex'
 import type { RoomContext } from '../rooms/room-context'
 import type { StoredDisplay } from '../rooms/state/stored-rows'
+import { findTvState } from './tv-state-publisher'
 
 /** Keeps each display's stored `connectionId` and `lastSeen` in step with its socket. */
 export class DisplayPresence {
   private readonly displayMutex = new KeyedMutex()
-  private readonly socketsByDisplayId = new Map<string, ClientSocket>()
+  /** The sockets of this process whose connection has been stored. */
+  private readonly sockets = new Set<ClientSocket>()
+  private readonly sentTvStates = new WeakMap<ClientSocket, TvState>()
 
   constructor(private readonly context: RoomContext) {}
 
@@ -17,41 +21,38 @@ export class DisplayPresence {
   trackSocket(socket: ClientSocket): void {
     const { clock, tasks } = this.context
     const { actor, requestMutex } = socket.data
-    const olderSockets = socket.to(getActorChannel(actor))
-    olderSockets.emit('tv:replaced')
-    // Queued before the older socket's disconnection, which therefore changes nothing.
+    socket.onAnyOutgoing((eventName, payload) => {
+      if (eventName === 'tv:state') this.sentTvStates.set(socket, payload)
+    })
+    // Queued at once, so that it precedes this socket's disconnection.
     const connectionRecorded = this.recordConnection(socket)
     tasks.trackTask(requestMutex.runExclusive(() => connectionRecorded))
-    this.socketsByDisplayId.set(actor.id, socket)
-    olderSockets.disconnectSockets()
 
     socket.on('disconnect', reason => {
-      if (this.socketsByDisplayId.get(actor.id) === socket) this.socketsByDisplayId.delete(actor.id)
+      this.sockets.delete(socket)
       const disconnectedAt = clock.getTime() - (reason === 'ping timeout' ? PING_TIMEOUT_MS : 0)
       tasks.trackTask(this.recordDisconnection(actor.id, socket.id, disconnectedAt))
     })
   }
 
-  /** Also restores a connected display that another process timed out during an outage. */
   async renewPresence(now: number): Promise<void> {
-    const { roomStore, tasks } = this.context
-    const displayIds = [...this.socketsByDisplayId.keys()]
-    await roomStore.displays.renewPresence(displayIds, now)
-    for (const displayId of await roomStore.displays.listOfflineDisplayIds(displayIds)) {
-      const socket = this.socketsByDisplayId.get(displayId)
-      if (socket && !this.displayMutex.isLocked(displayId)) {
-        tasks.trackTask(this.recordConnection(socket))
-      }
+    const { displays } = this.context.roomStore
+    const sockets = [...this.sockets]
+    const displayIds = sockets.map(socket => socket.data.actor.id)
+    await displays.renewPresence(displayIds, now)
+    const displaysById = keyBy(await displays.findDisplays(displayIds), display => display.id)
+    for (const socket of sockets) {
+      if (socket.connected) await this.reconcileSocket(socket, displaysById[socket.data.actor.id])
     }
   }
 
   /** Changes nothing when `connectionId` is no longer the display's current connection. */
-  recordDisconnection(
+  async recordDisconnection(
     displayId: string,
     connectionId: string,
     disconnectedAt: number
   ): Promise<void> {
-    return this.displayMutex.runExclusive(displayId, () =>
+    await this.displayMutex.runExclusive(displayId, () =>
       this.storeConnectionId(
         displayId,
         null,
@@ -61,6 +62,25 @@ export class DisplayPresence {
     )
   }
 
+  /** Repairs the effects of an outage: a presence timeout, a lost `tv:replaced` or a lost `tv:state`. */
+  private async reconcileSocket(socket: ClientSocket, display?: StoredDisplay): Promise<void> {
+    if (!display) return void socket.conn.close()
+    if (display.connectionId === null) return this.recordConnection(socket)
+    if (display.connectionId !== socket.id) return this.closeReplacedConnection(socket.id)
+    if (
+      !isEqual(findTvState(display, this.context.clock.getTime()), this.sentTvStates.get(socket))
+    ) {
+      await this.context.tvStates.publishTvState(display.id)
+    }
+  }
+
+  private closeReplacedConnection(connectionId: string): void {
+    const replacedSocket = this.context.io.to(connectionId)
+    replacedSocket.emit('tv:replaced')
+    replacedSocket.disconnectSockets()
+  }
+
+  /** Of two connections at the same time, in any processes, the one that is stored last remains. */
   private async recordConnection(socket: ClientSocket): Promise<void> {
     const { clock, roomStore, tvStates } = this.context
     const displayId = socket.data.actor.id
@@ -68,13 +88,15 @@ export class DisplayPresence {
       await this.displayMutex.runExclusive(displayId, async () => {
         const now = clock.getTime()
         await roomStore.displays.renewPresence([displayId], now)
-        await this.storeConnectionId(
+        const replacedId = await this.storeConnectionId(
           displayId,
           socket.id,
           now,
           display => display.connectionId !== socket.id
         )
+        if (replacedId !== null) this.closeReplacedConnection(replacedId)
         await tvStates.publishTvState(displayId)
+        if (socket.connected) this.sockets.add(socket)
       })
     } catch (error) {
       // After a closed transport, unlike a disconnect packet, the client reconnects by itself.
@@ -83,16 +105,19 @@ export class DisplayPresence {
     }
   }
 
-  /** A compare-and-set, repeated when the display is paired or unpaired at the same time. */
+  /**
+   * A compare-and-set, repeated when the display is paired or unpaired at the same time. Returns
+   * the connection id that it replaced.
+   */
   private async storeConnectionId(
     displayId: string,
     connectionId: string | null,
     changedAt: number,
     needsChange: (display: StoredDisplay) => boolean
-  ): Promise<void> {
+  ): Promise<string | null> {
     const { roomStore, runner } = this.context
     const display = await roomStore.displays.findDisplay(displayId)
-    if (!display || !needsChange(display)) return
+    if (!display || !needsChange(display)) return null
     const change = {
       displayId,
       previousConnectionId: display.connectionId,
@@ -103,6 +128,8 @@ export class DisplayPresence {
       display.pairedRoomId === null
         ? await roomStore.displays.changeUnpairedConnection(change)
         : await runner.runCommand(display.pairedRoomId, changeDisplayConnection, change)
-    if (!isStored) await this.storeConnectionId(displayId, connectionId, changedAt, needsChange)
+    return isStored
+      ? display.connectionId
+      : this.storeConnectionId(displayId, connectionId, changedAt, needsChange)
   }
 }

@@ -11,6 +11,7 @@ export interface DueDisplay {
 export interface DisplayStore {
   insertDisplay(display: StoredDisplay, tokenHash: string, now: number): Promise<void>
   findDisplay(displayId: string): Promise<StoredDisplay | null>
+  findDisplays(displayIds: string[]): Promise<StoredDisplay[]>
   findDisplayByTokenHash(tokenHash: string): Promise<StoredDisplay | null>
   findDisplayByPairCode(pairCode: string): Promise<StoredDisplay | null>
   /** True also for a code that has expired or was used, until `deleteAbandonedRows` deletes it. */
@@ -20,8 +21,6 @@ export interface DisplayStore {
   /** Returns false when the display is paired or its connection id is not `previousConnectionId`. */
   changeUnpairedConnection(change: ConnectionChange): Promise<boolean>
   renewPresence(displayIds: string[], now: number): Promise<void>
-  /** Those of `displayIds` that have no connection id. */
-  listOfflineDisplayIds(displayIds: string[]): Promise<string[]>
   /** Connected displays with `lastSeen` <= `seenCutoff`, or unpaired without a valid code. */
   listDueDisplays(now: number, seenCutoff: number): Promise<DueDisplay[]>
   /** Deletes unpaired offline displays last seen, and codes that expired, at or before `cutoff`. */

@@ -23,6 +23,15 @@ export function createMysqlDisplayStore(pool: SqlExecutor): DisplayStore {
 
     findDisplay: id => selectDisplay(pool, 'id = :id', { id }),
 
+    async findDisplays(displayIds) {
+      if (displayIds.length === 0) return []
+      const rows = await pool.selectRows<SqlRow>(
+        'SELECT * FROM displays WHERE id IN (:displayIds)',
+        { displayIds }
+      )
+      return rows.map(decodeDisplay)
+    },
+
     findDisplayByTokenHash: tokenHash =>
       selectDisplay(pool, 'tokenHash = :tokenHash', { tokenHash }),
 
@@ -66,15 +75,6 @@ export function createMysqlDisplayStore(pool: SqlExecutor): DisplayStore {
         now,
         displayIds
       })
-    },
-
-    async listOfflineDisplayIds(displayIds) {
-      if (displayIds.length === 0) return []
-      const rows = await pool.selectRows<{ id: string }>(
-        'SELECT id FROM displays WHERE id IN (:displayIds) AND connectionId IS NULL',
-        { displayIds }
-      )
-      return rows.map(row => row.id)
     },
 
     listDueDisplays: (now, seenCutoff) =>

@@ -4,8 +4,16 @@ import type { Clock } from '../clock'
 import { getActorChannel } from '../realtime/channels'
 import type { SocketServer } from '../realtime/socket-types'
 import { KeyedMutex } from '../rooms/keyed-mutex'
+import type { StoredDisplay } from '../rooms/state/stored-rows'
 import type { DisplayStore } from './display-store'
 import { generatePairCode, hasValidPairCode } from './pair-codes'
+
+/** Returns null for an unpaired display without a valid code. */
+export function findTvState(display: StoredDisplay, now: number): TvState | null {
+  if (display.pairedRoomId !== null) return { roomId: display.pairedRoomId }
+  if (!hasValidPairCode(display, now)) return null
+  return { roomId: null, pairCode: display.pairCode, pairCodeExpiresAt: display.pairCodeExpiresAt }
+}
 
 /** Sends `tv:state` to a display, in whichever process it is connected. */
 export class TvStatePublisher {
@@ -38,12 +46,9 @@ export class TvStatePublisher {
   private async resolveTvState(displayId: string): Promise<TvState | null> {
     const display = await this.store.findDisplay(displayId)
     if (!display) return null
-    if (display.pairedRoomId !== null) return { roomId: display.pairedRoomId }
     const now = this.clock.getTime()
-    if (hasValidPairCode(display, now)) {
-      const { pairCode, pairCodeExpiresAt } = display
-      return { roomId: null, pairCode, pairCodeExpiresAt }
-    }
+    const storedState = findTvState(display, now)
+    if (storedState) return storedState
     const pairCode = generatePairCode()
     const pairCodeExpiresAt = now + PAIR_CODE_LIFETIME_MS
     const isReplaced = await this.store.replacePairCode(display, pairCode, pairCodeExpiresAt)

@@ -1,6 +1,7 @@
 import { systemRoutes } from '../../shared/protocol/system'
 import type { IdentityVerifier } from '../auth/identity-verifier'
 import type { ServerContext } from '../context'
+import { pingRedis } from '../redis'
 
 interface SystemDependencies {
   identityVerifier: IdentityVerifier
@@ -8,11 +9,11 @@ interface SystemDependencies {
 }
 
 export function addSystemRoutes(
-  { api, config, sequelize }: ServerContext,
+  { api, config, redis, sequelize }: ServerContext,
   { identityVerifier, playerScriptUrl }: SystemDependencies
 ): void {
   api.addRoute(systemRoutes.getHealth, async () => {
-    await sequelize.authenticate()
+    await Promise.all([sequelize.authenticate(), redis && pingRedis(redis)])
     return { status: 'ok' as const }
   })
 

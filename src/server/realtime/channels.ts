@@ -1,5 +1,5 @@
 import type { Actor } from '../rooms/authorization'
-import type { ClientSocket } from './socket-types'
+import type { ClientSocket, SocketServer } from './socket-types'
 
 // A channel is a Socket.IO room. It addresses sockets in every process.
 
@@ -15,6 +15,13 @@ export function getActorChannel({ kind, id }: Actor): string {
 
 export function getSessionChannel(tokenHash: string): string {
   return `session:${tokenHash}`
+}
+
+/** The rooms to which a socket of this process is subscribed. */
+export function listFollowedRoomIds(io: SocketServer): string[] {
+  return [...io.sockets.adapter.rooms.keys()]
+    .filter(channel => channel.startsWith(ROOM_CHANNEL_PREFIX))
+    .map(channel => channel.slice(ROOM_CHANNEL_PREFIX.length))
 }
 
 /** Subscribes `socket` to `roomId` and to no other room. */

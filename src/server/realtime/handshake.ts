@@ -1,7 +1,7 @@
-import { Mutex } from 'async-mutex'
 import proxyAddress from 'proxy-addr'
 import type { ExtendedError } from 'socket.io'
 import { createProtocolError, type ErrorCode } from '../../shared/protocol/errors'
+import { FailFastMutex } from '../fail-fast-mutex'
 import type { Actor } from '../rooms/authorization'
 import type { RoomContext } from '../rooms/room-context'
 import { hashToken } from '../tokens'
@@ -39,7 +39,7 @@ export function createHandshakeMiddleware(context: RoomContext): Middleware {
         actor,
         tokenHash: hashToken(token),
         ipAddress,
-        requestMutex: new Mutex(),
+        requestMutex: new FailFastMutex(),
         hostedRoomId: null
       }
       next()

@@ -11,6 +11,15 @@ function isRequestName(eventName: string): eventName is RequestName {
   return Object.hasOwn(requestSchemas, eventName)
 }
 
+function countMessageBytes(eventArguments: unknown[]): number {
+  try {
+    return Buffer.byteLength(JSON.stringify(eventArguments))
+  } catch {
+    // Deep nesting overflows the stack in `JSON.stringify`, but not in `JSON.parse`.
+    throw createRefusal('invalidRequest', { field: 'payload' })
+  }
+}
+
 function callHandler<Name extends RequestName>(
   context: RoomContext,
   socket: ClientSocket,
@@ -32,7 +41,7 @@ async function dispatchRequest(
   const pointConsumed = context.rateLimits.requestsPerToken.consumePoint(socket.data.tokenHash)
   const response = socket.data.requestMutex.runExclusive(async () => {
     await pointConsumed
-    if (Buffer.byteLength(JSON.stringify(eventArguments)) > MAX_MESSAGE_BYTES) {
+    if (countMessageBytes(eventArguments) > MAX_MESSAGE_BYTES) {
       throw createRefusal('requestTooLarge', { limit: MAX_MESSAGE_BYTES / 1024 })
     }
     if (!isRequestName(eventName)) throw createRefusal('notFound')

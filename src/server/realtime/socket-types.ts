@@ -1,6 +1,6 @@
-import type { Mutex } from 'async-mutex'
 import type { DefaultEventsMap, Server, Socket } from 'socket.io'
 import type { ClientToServerEvents, ServerToClientEvents } from '../../shared/protocol/events'
+import type { FailFastMutex } from '../fail-fast-mutex'
 import type { Actor } from '../rooms/authorization'
 
 export interface SocketData {
@@ -8,7 +8,7 @@ export interface SocketData {
   tokenHash: string
   ipAddress: string
   /** Runs the socket's requests in arrival order. */
-  requestMutex: Mutex
+  requestMutex: FailFastMutex
   /** The last synced room, if this socket's user is its host. */
   hostedRoomId: string | null
 }

@@ -1,4 +1,4 @@
-import { createRefusal } from '../../shared/protocol/errors'
+import { createRefusal, type ErrorCode } from '../../shared/protocol/errors'
 import type { Member } from '../../shared/protocol/room-state'
 import { hasPermission, type ActorRole, type Permission } from '../../shared/room/permissions'
 import type { RoomDraft } from './state/room-draft'
@@ -20,15 +20,20 @@ export function requireMembership(view: RoomView, userId: string): Member {
   return member
 }
 
+/** Returns null for a current member or a paired display, and otherwise why `actor` is refused. */
+export function findAccessErrorCode(view: RoomView, actor: Actor): ErrorCode | null {
+  if (actor.kind === 'display') return view.displays.get(actor.id) ? null : 'notMember'
+  const member = view.members.get(actor.id)
+  if (!member) return 'notMember'
+  if (member.removed) return 'removedFromRoom'
+  return member.leftAt !== null && view.room.state === 'open' ? 'notMember' : null
+}
+
 /** Returns the role of a current member or a paired display, and refuses any other `actor`. */
 export function requireRole(view: RoomView, actor: Actor): ActorRole {
-  if (actor.kind === 'display') {
-    if (!view.displays.get(actor.id)) throw createRefusal('notMember')
-    return 'display'
-  }
-  const member = requireMembership(view, actor.id)
-  if (member.leftAt !== null && view.room.state === 'open') throw createRefusal('notMember')
-  return member.role
+  const errorCode = findAccessErrorCode(view, actor)
+  if (errorCode) throw createRefusal(errorCode)
+  return actor.kind === 'display' ? 'display' : requireMembership(view, actor.id).role
 }
 
 /** Refuses `actor` unless the room is open and the actor's role has `permission`. */

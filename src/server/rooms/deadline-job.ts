@@ -42,6 +42,8 @@ export function createDeadlineJob(
 ): PeriodicJob {
   const { clock, logger, roomStore, runner, tvStates } = context
   let presenceRenewedAt = 0
+  /** When renewals started, or resumed after an outage. */
+  let renewalsResumedAt = 0
 
   return {
     name: 'room-deadlines',
@@ -52,10 +54,13 @@ export function createDeadlineJob(
       if (now - presenceRenewedAt >= PRESENCE_RENEWAL_INTERVAL_MS) {
         await displayPresence.renewPresence(now)
         await renewHostPresence(context, now)
+        if (now - presenceRenewedAt >= 2 * PRESENCE_RENEWAL_INTERVAL_MS) renewalsResumedAt = now
         presenceRenewedAt = now
       }
 
-      const displaySeenCutoff = now - PRESENCE_TIMEOUT_MS
+      // After a restart or an outage, every display has the full timeout to be renewed again.
+      const isRecovering = now - renewalsResumedAt < PRESENCE_TIMEOUT_MS
+      const displaySeenCutoff = isRecovering ? 0 : now - PRESENCE_TIMEOUT_MS
       const dueDisplays = await roomStore.displays.listDueDisplays(now, displaySeenCutoff)
       await processRows(dueDisplays, logger, ({ id, connectionId, lastSeen }) =>
         lastSeen <= displaySeenCutoff

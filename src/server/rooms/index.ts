@@ -27,7 +27,7 @@ export async function mountRooms(
   { httpServer, roomStore, videoSearch, playlists }: RoomDependencies
 ): Promise<RoomService> {
   const { clock, logger, rateLimits, scheduler } = serverContext
-  const { io, closeAdapter, closeConnections } = await createSocketServer(serverContext, httpServer)
+  const { io, closeConnections } = await createSocketServer(serverContext, httpServer)
   const tasks = new TaskTracker(logger)
   const tvStates = new TvStatePublisher(io, roomStore.displays, clock)
   const runner = new CommandRunner(roomStore, clock, createUpdatePublisher(io, tvStates, tasks))
@@ -64,7 +64,6 @@ export async function mountRooms(
       await closeConnections()
       // Closing a display's socket starts the command that marks it offline.
       await tasks.drainTasks()
-      await closeAdapter()
     }
   }
 }

@@ -1,25 +1,21 @@
-import { Mutex } from 'async-mutex'
+import { FailFastMutex } from '../fail-fast-mutex'
 
 /** Runs the tasks of one key one at a time, in call order. An idle key holds no memory. */
 export class KeyedMutex {
-  private readonly mutexes = new Map<string, Mutex>()
-
-  isLocked(key: string): boolean {
-    return this.mutexes.has(key)
-  }
+  private readonly queues = new Map<string, { mutex: FailFastMutex; taskCount: number }>()
 
   async runExclusive<Result>(
     key: string,
     runTask: () => Promise<Result> | Result
   ): Promise<Result> {
-    const mutex = this.mutexes.get(key) ?? new Mutex()
-    this.mutexes.set(key, mutex)
-    const releaseMutex = await mutex.acquire()
+    const queue = this.queues.get(key) ?? { mutex: new FailFastMutex(), taskCount: 0 }
+    this.queues.set(key, queue)
+    queue.taskCount += 1
     try {
-      return await runTask()
+      return await queue.mutex.runExclusive(runTask)
     } finally {
-      releaseMutex()
-      if (!mutex.isLocked()) this.mutexes.delete(key)
+      queue.taskCount -= 1
+      if (queue.taskCount === 0) this.queues.delete(key)
     }
   }
 }

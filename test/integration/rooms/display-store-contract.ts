@@ -49,7 +49,9 @@ export function defineDisplayStoreContract(roomStore: RoomStore) {
       const { id: displayId } = await insertDisplay({ connectionId: 'current' })
       const change = { displayId, previousConnectionId, connectionId: null, changedAt: 0 }
       expect(await store.changeUnpairedConnection(change)).toBe(isCleared)
-      expect(await store.listOfflineDisplayIds([displayId])).toEqual(isCleared ? [displayId] : [])
+      expect(await store.findDisplays([displayId])).toMatchObject([
+        { connectionId: isCleared ? null : 'current' }
+      ])
     })
 
     test('an unpaired, connected display is due when its code expires', async () => {

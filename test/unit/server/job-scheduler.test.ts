@@ -16,6 +16,16 @@ test('runs a job again after it fails', async () => {
   await expect.poll(() => run.mock.calls.length).toBeGreaterThan(1)
 })
 
+test('logs a run of failures once', async () => {
+  const logger = createLogger('silent')
+  const logError = vi.spyOn(logger, 'error')
+  scheduler = new JobScheduler(logger)
+  const run = vi.fn().mockRejectedValue(new Error('failure'))
+  scheduler.scheduleJob({ name: 'job', intervalMs: 1, run })
+  await expect.poll(() => run.mock.calls.length).toBeGreaterThan(3)
+  expect(logError).toHaveBeenCalledOnce()
+})
+
 test('does not overlap runs of one job', async () => {
   const events = []
   const run = async () => {

@@ -1,5 +1,6 @@
 import { DataTypes } from 'sequelize'
 import {
+  ensureIndex,
   ID_TYPE,
   TABLE_OPTIONS,
   TIMESTAMP_TYPE,
@@ -31,8 +32,8 @@ export const accountsMigration: Migration = {
       },
       TABLE_OPTIONS
     )
-    await queryInterface.addIndex('users', ['premiumUntil'])
-    await queryInterface.addIndex('users', ['isAnonymous', 'createdAt'])
+    await ensureIndex(queryInterface, 'users', ['premiumUntil'])
+    await ensureIndex(queryInterface, 'users', ['isAnonymous', 'createdAt'])
 
     await queryInterface.createTable(
       'sessions',
@@ -43,7 +44,7 @@ export const accountsMigration: Migration = {
       },
       TABLE_OPTIONS
     )
-    await queryInterface.addIndex('sessions', ['lastUsedAt'])
+    await ensureIndex(queryInterface, 'sessions', ['lastUsedAt'])
 
     await queryInterface.createTable(
       'single_use_tokens',
@@ -55,7 +56,7 @@ export const accountsMigration: Migration = {
       },
       TABLE_OPTIONS
     )
-    await queryInterface.addIndex('single_use_tokens', ['expiresAt'])
+    await ensureIndex(queryInterface, 'single_use_tokens', ['expiresAt'])
 
     await queryInterface.createTable(
       'identities',

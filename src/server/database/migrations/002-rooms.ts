@@ -1,5 +1,5 @@
 import { DataTypes, type DataType, type ModelAttributeColumnOptions } from 'sequelize'
-import { ID_TYPE, TABLE_OPTIONS, TOKEN_HASH_TYPE, type Migration } from './definitions'
+import { ensureIndex, ID_TYPE, TABLE_OPTIONS, TOKEN_HASH_TYPE, type Migration } from './definitions'
 
 const { BOOLEAN, DOUBLE, ENUM, INTEGER, STRING, TEXT } = DataTypes
 
@@ -115,14 +115,14 @@ export const roomsMigration: Migration = {
     for (const [tableName, columns] of Object.entries(columnsByTable)) {
       await queryInterface.createTable(tableName, columns, TABLE_OPTIONS)
     }
-    await queryInterface.addIndex('rooms', ['openCode'], { unique: true })
-    await queryInterface.addIndex('rooms', ['phaseEndsAt'])
-    await queryInterface.addIndex('rooms', ['failoverAt'])
-    await queryInterface.addIndex('rooms', ['state', 'hostLastSeen'])
-    await queryInterface.addIndex('members', ['userId', 'joinedAt'])
-    await queryInterface.addIndex('queue_entries', ['videoId'])
-    await queryInterface.addIndex('displays', ['pairCode'])
-    await queryInterface.addIndex('displays', ['connectionId'])
-    await queryInterface.addIndex('issued_pair_codes', ['expiresAt'])
+    await ensureIndex(queryInterface, 'rooms', ['openCode'], { unique: true })
+    await ensureIndex(queryInterface, 'rooms', ['phaseEndsAt'])
+    await ensureIndex(queryInterface, 'rooms', ['failoverAt'])
+    await ensureIndex(queryInterface, 'rooms', ['state', 'hostLastSeen'])
+    await ensureIndex(queryInterface, 'members', ['userId', 'joinedAt'])
+    await ensureIndex(queryInterface, 'queue_entries', ['videoId'])
+    await ensureIndex(queryInterface, 'displays', ['pairCode'])
+    await ensureIndex(queryInterface, 'displays', ['connectionId'])
+    await ensureIndex(queryInterface, 'issued_pair_codes', ['expiresAt'])
   }
 }

@@ -1,5 +1,5 @@
 import { DataTypes, type QueryInterface } from 'sequelize'
-import { ID_TYPE, TABLE_OPTIONS, TIMESTAMP_TYPE, type Migration } from './definitions'
+import { ensureIndex, ID_TYPE, TABLE_OPTIONS, TIMESTAMP_TYPE, type Migration } from './definitions'
 
 const VIDEO_ID_TYPE = DataTypes.STRING(11)
 
@@ -20,8 +20,8 @@ async function createVideoTables(queryInterface: QueryInterface): Promise<void> 
     },
     TABLE_OPTIONS
   )
-  await queryInterface.addIndex('catalog_videos', ['isDemoted', 'rowId'])
-  await queryInterface.addIndex('catalog_videos', ['refreshedAt'])
+  await ensureIndex(queryInterface, 'catalog_videos', ['isDemoted', 'rowId'])
+  await ensureIndex(queryInterface, 'catalog_videos', ['refreshedAt'])
 
   await queryInterface.createTable(
     'catalog_phrases',
@@ -39,7 +39,7 @@ async function createVideoTables(queryInterface: QueryInterface): Promise<void> 
     { id: { type: DataTypes.INTEGER, primaryKey: true } },
     TABLE_OPTIONS
   )
-  await queryInterface.bulkInsert('catalog_write_lock', [{ id: 1 }])
+  await queryInterface.sequelize.query('INSERT IGNORE INTO catalog_write_lock (id) VALUES (1)')
 
   await queryInterface.createTable(
     'playback_failures',
@@ -70,7 +70,7 @@ async function createYoutubeTables(queryInterface: QueryInterface): Promise<void
     },
     TABLE_OPTIONS
   )
-  await queryInterface.addIndex('catalog_sources', ['kind', 'reference'], { unique: true })
+  await ensureIndex(queryInterface, 'catalog_sources', ['kind', 'reference'], { unique: true })
 
   await queryInterface.createTable(
     'youtube_quota_usage',

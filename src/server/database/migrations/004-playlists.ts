@@ -1,6 +1,6 @@
 import { DataTypes } from 'sequelize'
 import { USER_ID_COLUMN } from './001-accounts'
-import { ID_TYPE, TABLE_OPTIONS, TIMESTAMP_TYPE, type Migration } from './definitions'
+import { ensureIndex, ID_TYPE, TABLE_OPTIONS, TIMESTAMP_TYPE, type Migration } from './definitions'
 
 const PLAYLIST_ID_COLUMN = {
   type: ID_TYPE,
@@ -26,7 +26,7 @@ export const playlistsMigration: Migration = {
       },
       TABLE_OPTIONS
     )
-    await queryInterface.addIndex('playlists', ['isPublic', 'followerCount', 'updatedAt', 'id'])
+    await ensureIndex(queryInterface, 'playlists', ['isPublic', 'followerCount', 'updatedAt', 'id'])
 
     await queryInterface.createTable(
       'playlist_songs',
@@ -41,7 +41,7 @@ export const playlistsMigration: Migration = {
       },
       TABLE_OPTIONS
     )
-    await queryInterface.addIndex('playlist_songs', ['videoId'])
+    await ensureIndex(queryInterface, 'playlist_songs', ['videoId'])
 
     await queryInterface.createTable(
       'follows',

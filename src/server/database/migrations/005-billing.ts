@@ -1,6 +1,6 @@
 import { DataTypes } from 'sequelize'
 import { USER_ID_COLUMN } from './001-accounts'
-import { ID_TYPE, TABLE_OPTIONS, TIMESTAMP_TYPE, type Migration } from './definitions'
+import { ensureIndex, ID_TYPE, TABLE_OPTIONS, TIMESTAMP_TYPE, type Migration } from './definitions'
 
 export const billingMigration: Migration = {
   name: '005-billing',
@@ -21,9 +21,9 @@ export const billingMigration: Migration = {
       },
       TABLE_OPTIONS
     )
-    await queryInterface.addIndex('purchases', ['store', 'isSandbox', 'transactionId'], {
+    await ensureIndex(queryInterface, 'purchases', ['store', 'isSandbox', 'transactionId'], {
       unique: true
     })
-    await queryInterface.addIndex('purchases', ['nextCheckAt'])
+    await ensureIndex(queryInterface, 'purchases', ['nextCheckAt'])
   }
 }

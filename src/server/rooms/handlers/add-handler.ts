@@ -1,4 +1,5 @@
 import type { Video } from '../../../shared/protocol/catalog'
+import { isOutageError } from '../../outage'
 import { requirePermission } from '../authorization'
 import { addEntries, findAddResult } from '../commands/add-entries'
 import type { RequestHandler } from './request-handler'
@@ -14,6 +15,7 @@ export const handleAdd: RequestHandler<'queue:add'> = async (context, socket, pa
         ? [await videoSearch.getVideo(payload.videoId)]
         : await playlists.listVideos(payload.playlistId, actor.id)
   } catch (lookupError) {
+    if (isOutageError(lookupError)) throw lookupError
     // A retry returns the first result even when the video or playlist has since disappeared.
     const previousResult = await runner.readRoom(roomId, state => {
       requirePermission(state, actor, 'addSongs')
