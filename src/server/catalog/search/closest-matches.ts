@@ -4,8 +4,8 @@ import type { SearchTerms } from './search-terms'
 
 const MIN_STEM_LENGTH = 4
 const MAX_WORD_COUNT = 12
-/** Bounds the rows that one query scores. */
-const MAX_SAMPLED_ROW_COUNT = 4000
+/** Candidates come from the rarest terms, until their ranges hold this many rows. */
+const TARGET_CANDIDATE_COUNT = 1000
 
 /** The start of a word, which survives most misspellings. */
 function getStem(word: string): string {
@@ -44,7 +44,7 @@ export async function findClosestMatches(
   const rangeTerms: string[] = []
   let sampledRowCount = 0
   for (const { term, rowCount } of sortBy(ranges, ['rowCount'])) {
-    if (sampledRowCount >= MAX_SAMPLED_ROW_COUNT) break
+    if (sampledRowCount >= TARGET_CANDIDATE_COUNT) break
     rangeTerms.push(term)
     sampledRowCount += rowCount
   }

@@ -113,7 +113,7 @@ export class SearchIndex {
     return minBy(await this.estimateRangeSizes(terms), range => range.rowCount)?.term
   }
 
-  /** Terms are normalized text, so they hold no LIKE wildcard. */
+  /** `term` is normalized text, so it holds no LIKE wildcard. */
   private buildRangeCondition(term: string): string {
     return `phrase LIKE ${this.sequelize.escape(`${truncatePhrase(term)}%`)}`
   }
