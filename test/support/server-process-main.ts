@@ -1,11 +1,21 @@
 import type { FakeVideo } from '../../dev/catalog/fake-videos'
+import { createAccountCommands } from './account-commands'
 import { startTestServer } from './test-server'
 
-const server = await startTestServer()
+const dependencies = {}
+const server = await startTestServer({ dependencies })
 
 const commands = {
-  restartServer: () => server.restart(),
-  listMail: () => server.app.mailInbox.messages,
+  ...createAccountCommands(server, dependencies),
+  async stopServer() {
+    await server.app.close()
+  },
+  async startServer() {
+    const clockOffsetMs = server.app.clock.getTime() - Date.now()
+    await server.start()
+    server.app.clock.advanceTime(clockOffsetMs)
+  },
+  listMail: (recipient?: string) => server.app.mailInbox.listMessages(recipient),
   addVideos: (videos: FakeVideo[]) => server.app.fakeVideoSearch.addVideos(videos),
   addLiveVideos: (videos: FakeVideo[]) => server.app.fakeVideoSearch.addLiveVideos(videos),
   configureSearch(settings: { isReachable?: boolean; pageSize?: number }) {

@@ -32,6 +32,12 @@ export class ServerProcess extends ServerDriver {
     return (await receiveMessage(this.child)).result
   }
 
+  /** Stops the server, awaits `runWhileStopped`, then starts it with the same port and database. */
+  async restart(runWhileStopped: () => Promise<unknown>) {
+    await this.runCommand('stopServer')
+    await runWhileStopped().finally(() => this.runCommand('startServer'))
+  }
+
   /** Resolves after the child has dropped its database and exited. */
   async close() {
     this.disconnectClients()

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo'
 import { act, waitFor } from '@testing-library/react-native'
 import { EventEmitter } from 'node:events'
-import { Alert, AppState, DeviceEventEmitter, Dimensions, Linking } from 'react-native'
+import { Alert, AppState, BackHandler, DeviceEventEmitter, Dimensions, Linking } from 'react-native'
 import { getLocales } from 'react-native-localize'
 import { resetCamera } from './fake-camera'
 
@@ -21,6 +21,7 @@ export function resetDevice() {
   jest.clearAllMocks()
   jest.spyOn(Alert, 'alert').mockImplementation()
   jest.mocked(AppState.addEventListener).mockImplementation(addSystemListener)
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation(addSystemListener)
   jest.mocked(Linking.addEventListener).mockImplementation(addSystemListener)
   jest.mocked(Linking.openURL).mockResolvedValue(undefined)
   jest
@@ -54,6 +55,12 @@ export function setAppState(state: 'active' | 'inactive' | 'background') {
 
 export function reportNetworkState(isConnected: boolean) {
   emitSystemEvent('network', { isConnected })
+}
+
+/** Calls the handlers from the newest to the oldest until one handles the press, as Android does. */
+export function pressAndroidBack() {
+  const handlers = systemEvents.listeners('hardwareBackPress').reverse()
+  act(() => void handlers.some(handler => handler()))
 }
 
 /** Opens `url` in the running app, as a tap on a link in another app does. */

@@ -1,15 +1,16 @@
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native'
 import type { LucideIcon } from './icons'
 import { Text } from './Text'
 import { colors, commonStyles, spacing } from './theme'
 import { useAnnouncement } from './useAnnouncement'
 
+const MIN_MESSAGE_WIDTH = 180
+
 interface BannerProps {
   icon: LucideIcon
   message: string
-  /** The colour of `icon`. */
-  color?: string
+  isWarning?: boolean
   style?: StyleProp<ViewStyle>
   /** Compact buttons. They wrap below the message when the banner is narrow. */
   children?: ReactNode
@@ -19,15 +20,26 @@ interface BannerProps {
 export function Banner({
   icon: Icon,
   message,
-  color = colors.accent,
+  isWarning,
   style,
   children
 }: BannerProps): ReactElement {
+  const { fontScale } = useWindowDimensions()
   useAnnouncement(message)
   return (
-    <View style={[commonStyles.card, commonStyles.row, styles.banner, style]}>
-      <View style={[commonStyles.row, styles.message]}>
-        <Icon color={color} size={20} />
+    <View
+      style={[
+        commonStyles.card,
+        commonStyles.row,
+        styles.banner,
+        isWarning && styles.warning,
+        style
+      ]}
+    >
+      <View
+        style={[commonStyles.row, styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+      >
+        <Icon color={isWarning ? colors.warning : colors.accent} size={20} />
         <Text variant="small" color={colors.text} style={commonStyles.fill}>
           {message}
         </Text>
@@ -44,5 +56,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm
   },
-  message: { flexGrow: 1, flexBasis: 140 }
+  warning: { borderColor: colors.warning, borderTopColor: colors.warning },
+  message: { flexGrow: 1, flexShrink: 1 }
 })

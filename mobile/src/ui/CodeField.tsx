@@ -13,7 +13,8 @@ export function CodeField(props: TextFieldProps): ReactElement {
       // These keyboards do not compose: Vietnamese Telex would turn "AS" into "Á".
       keyboardType={Platform.OS === 'ios' ? 'ascii-capable' : 'visible-password'}
       maxFontSizeMultiplier={1.1}
-      style={styles.input}
+      // At the size of a code, the placeholder would look like an entered one.
+      style={!!props.value && styles.input}
       {...props}
     />
   )

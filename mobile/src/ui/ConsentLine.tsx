@@ -22,7 +22,7 @@ export function ConsentLine(): ReactElement {
             role="link"
             variant="plain"
             isCompact
-            label={translate(`phone.${pageName}`)}
+            label={translate(`account.${pageName}`)}
             onPress={() => Linking.openURL(`${platform.serverUrl}/${pageName}`).catch(showError)}
           />
         ))}

@@ -3,12 +3,11 @@ import type { Notice } from '../../../src/client/action'
 import { Banner } from './Banner'
 import { Button } from './Button'
 import { CircleAlertIcon } from './icons'
-import { colors } from './theme'
 
 export function NoticeBanner({ notice }: { notice: Notice | null }): ReactElement | null {
   if (!notice) return null
   return (
-    <Banner icon={CircleAlertIcon} color={colors.warning} message={notice.message}>
+    <Banner icon={CircleAlertIcon} isWarning message={notice.message}>
       {notice.actions.map(({ label, onSelect }, index) => (
         <Button
           key={label}

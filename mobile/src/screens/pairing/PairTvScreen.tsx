@@ -18,8 +18,9 @@ import { PairTvFooter } from './PairTvFooter'
 
 export function PairTvScreen({ navigation, route }: RootScreenProps<'PairTv'>): ReactElement {
   const translate = useTranslate()
+  const currentRoomId = route.params?.roomId
   const pairing = usePairTv({
-    roomId: route.params?.roomId,
+    roomId: currentRoomId,
     linkPairCode: route.params?.pairCode,
     onPaired: roomId => navigation.dispatch(createOpenRoomAction(roomId)),
     onSignIn: returnPath => navigation.navigate('SignIn', { returnPath }),
@@ -52,6 +53,14 @@ export function PairTvScreen({ navigation, route }: RootScreenProps<'PairTv'>): 
             returnKeyType="go"
             onSubmitEditing={pairing.submitCode}
           />
+          {!!currentRoomId && (
+            <Button
+              variant="plain"
+              isCompact
+              label={translate('phone.otherScreens')}
+              onPress={() => navigation.dispatch(createOpenRoomAction(currentRoomId, 'Screens'))}
+            />
+          )}
         </>
       )}
       {step === 'confirm' && confirmation && <PairConfirmationCard confirmation={confirmation} />}

@@ -5,16 +5,22 @@ import { usePlaybackProgress } from '../../../../src/client/playback/usePlayback
 import { ProgressBar } from '../../ui/ProgressBar'
 import { Text } from '../../ui/Text'
 import { commonStyles, MAX_BAR_FONT_SCALE } from '../../ui/theme'
+import { useLayout } from '../../ui/useLayout'
 
 export function SongProgress(): ReactElement {
   const translate = useTranslate()
   const { fraction, elapsedLabel, durationLabel } = usePlaybackProgress()
+  const { isShort } = useLayout()
+  const progressBar = (
+    <ProgressBar label={translate('room.playback.progress')} fraction={fraction} />
+  )
+  if (isShort) return progressBar
   return (
     <View style={commonStyles.row}>
       <Text variant="time" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {elapsedLabel}
       </Text>
-      <ProgressBar label={translate('room.playback.progress')} fraction={fraction} />
+      {progressBar}
       <Text variant="time" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {durationLabel}
       </Text>

@@ -50,7 +50,7 @@ export function EntryMenuSheet({
       <RowGroup>
         <MenuRow
           icon={ListPlusIcon}
-          title={translate('phone.saveToPlaylist')}
+          title={translate('playlists.save.title')}
           onPress={() => navigation.navigate('SaveSong', { videoId: row.videoId })}
         />
         {row.actions.map(({ id, label, isDestructive }) => (

@@ -67,10 +67,10 @@ const styles = StyleSheet.create({
   form: { gap: spacing.md },
   stars: { flexDirection: 'row', justifyContent: 'center' },
   star: {
-    width: 60,
+    flex: 1,
     minWidth: sizes.touchTarget,
+    maxWidth: 60,
     height: 60,
-    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center'
   }

@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.md },
   heading: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  card: { minWidth: '40%', flexGrow: 1, gap: spacing.xs, padding: spacing.lg },
-  fullWidth: { width: '100%' },
+  card: { flexBasis: '40%', flexGrow: 1, gap: spacing.xs, padding: spacing.lg },
+  fullWidth: { flexBasis: '100%' },
   label: { flexShrink: 1 }
 })

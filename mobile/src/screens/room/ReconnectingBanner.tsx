@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native'
 import { useTranslate } from '../../../../src/client/i18n/useTranslate'
 import { Banner } from '../../ui/Banner'
 import { WifiOffIcon } from '../../ui/icons'
-import { colors, spacing } from '../../ui/theme'
+import { spacing } from '../../ui/theme'
 
 export function ReconnectingBanner(): ReactElement {
   const translate = useTranslate()
   return (
     <Banner
       icon={WifiOffIcon}
-      color={colors.warning}
+      isWarning
       message={translate('common.reconnecting')}
       style={styles.banner}
     />
@@ -20,8 +20,6 @@ export function ReconnectingBanner(): ReactElement {
 const styles = StyleSheet.create({
   banner: {
     marginHorizontal: spacing.md,
-    marginTop: spacing.sm,
-    borderColor: colors.warning,
-    borderTopColor: colors.warning
+    marginTop: spacing.sm
   }
 })

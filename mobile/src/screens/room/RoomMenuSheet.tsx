@@ -30,7 +30,7 @@ export function RoomMenuSheet({ navigation }: RootScreenProps<'RoomMenu'>): Reac
         {canManageDisplays && (
           <MenuRow
             icon={TvIcon}
-            title={translate('phone.screens')}
+            title={translate('screens.title')}
             onPress={() => navigation.navigate('Screens')}
           />
         )}

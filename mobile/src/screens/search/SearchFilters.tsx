@@ -53,7 +53,7 @@ export function SearchFilters({ search, canAddFromPlaylist }: SearchFiltersProps
         {canAddFromPlaylist && (
           <Chip
             icon={ListMusicIcon}
-            label={translate('phone.addFromPlaylist')}
+            label={translate('playlists.add.title')}
             onPress={() => navigation.navigate('AddFromPlaylist')}
           />
         )}

@@ -33,7 +33,7 @@ export const SearchItem = memo(function SearchItem({
       {canSave && (
         <IconButton
           icon={ListPlusIcon}
-          label={translate('phone.saveToPlaylist')}
+          label={translate('playlists.save.title')}
           accessibilityHint={row.title}
           onPress={() => navigation.navigate('SaveSong', { videoId: row.id })}
         />

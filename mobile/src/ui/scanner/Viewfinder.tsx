@@ -7,6 +7,7 @@ import { useTranslate } from '../../../../src/client/i18n/useTranslate'
 import { useIsForeground } from '../../platform/useIsForeground'
 import { useQrCodeOutput, type QrCodeListeners } from '../../platform/useQrCodeOutput'
 import { colors, radii } from '../theme'
+import { useLayout } from '../useLayout'
 
 const CORNERS_PATH =
   'M18 32v-8a6 6 0 0 1 6-6h8M68 18h8a6 6 0 0 1 6 6v8M82 68v8a6 6 0 0 1-6 6h-8M32 82h-8a6 6 0 0 1-6-6v-8'
@@ -19,9 +20,15 @@ export function Viewfinder({ device, onScan, onError }: ViewfinderProps): ReactE
   const translate = useTranslate()
   const isFocused = useIsFocused()
   const isForeground = useIsForeground()
+  const maxWidth = useLayout().isShort ? 168 : 320
   const output = useQrCodeOutput({ onScan, onError })
   return (
-    <View accessible role="img" aria-label={translate('phone.viewfinder')} style={styles.frame}>
+    <View
+      accessible
+      role="img"
+      aria-label={translate('phone.viewfinder')}
+      style={[styles.frame, { maxWidth }]}
+    >
       <Camera
         device={device}
         outputs={[output]}
@@ -47,7 +54,7 @@ export function Viewfinder({ device, onScan, onError }: ViewfinderProps): ReactE
 const styles = StyleSheet.create({
   frame: {
     width: '100%',
-    maxWidth: 380,
+
     aspectRatio: 1,
     alignSelf: 'center',
     overflow: 'hidden',

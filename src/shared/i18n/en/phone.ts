@@ -7,13 +7,9 @@ export const phone = {
   cameraFailed: 'The camera did not start. Try again, or type the code below.',
   viewfinder: 'Camera viewfinder',
   consent: 'By continuing, you accept our terms and privacy policy.',
-  terms: 'Terms',
-  privacy: 'Privacy policy',
   signInToHost: 'Sign in to host a room. Your guests need no account.',
-  playlistsHint: 'Your favourites, ready for the next night',
-  screens: 'Screens',
-  addFromPlaylist: 'Add from playlist',
-  saveToPlaylist: 'Save to playlist',
+  playlistsHint: 'Keep your favourite songs',
+  otherScreens: 'No TV? Play on another screen',
   clearSinger: 'Sing it myself',
   dragHint: 'Hold and drag to move the song'
 }

@@ -9,13 +9,9 @@ export const phone: typeof english = {
   cameraFailed: 'Không mở được camera. Hãy thử lại, hoặc nhập mã bên dưới.',
   viewfinder: 'Khung ngắm camera',
   consent: 'Khi tiếp tục, bạn đồng ý với điều khoản và chính sách quyền riêng tư của chúng tôi.',
-  terms: 'Điều khoản',
-  privacy: 'Chính sách quyền riêng tư',
   signInToHost: 'Đăng nhập để mở phòng. Khách của bạn không cần tài khoản.',
-  playlistsHint: 'Bài tủ của bạn, sẵn sàng cho buổi hát tới',
-  screens: 'Màn hình',
-  addFromPlaylist: 'Thêm từ danh sách phát',
-  saveToPlaylist: 'Lưu vào danh sách phát',
+  playlistsHint: 'Lưu những bài tủ của bạn',
+  otherScreens: 'Không có TV? Phát trên màn hình khác',
   clearSinger: 'Tôi tự hát',
   dragHint: 'Giữ và kéo để di chuyển bài hát'
 }
