@@ -14,7 +14,8 @@ import {
   server,
   typeText
 } from '../support/app'
-import { answerAlert, openLink } from '../support/device'
+import { answerAlert } from '../support/device'
+import { signInByEmail } from '../support/sign-in'
 
 let host, library: LibraryDriver
 
@@ -126,12 +127,7 @@ test('a guest who saves a recap is led to sign-in and back', async () => {
   await openRecap(1, await server.joinAsGuest(host.roomCode, 'An'))
 
   await pressButton('Save as playlist')
-  await typeText('Email address', 'an@example.com')
-  await pressButton('Email me a link')
-  await screen.findByText('Check your email')
-  const [{ signInUrl }] = await server.runCommand('listMail')
-  openLink(signInUrl)
-  await pressButton('Sign in')
+  await signInByEmail('an@example.com')
   await pressButton('Save as playlist')
 
   expect(await screen.findByText('Saved as “Friday”')).toBeOnTheScreen()

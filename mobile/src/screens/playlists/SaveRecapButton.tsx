@@ -6,7 +6,6 @@ import { Banner } from '../../ui/Banner'
 import { Button } from '../../ui/Button'
 import { ErrorText } from '../../ui/ErrorText'
 import { CheckIcon, CircleAlertIcon, ListPlusIcon } from '../../ui/icons'
-import { colors } from '../../ui/theme'
 
 export function SaveRecapButton({ roomId }: { roomId: string }): ReactElement {
   const translate = useTranslate()
@@ -20,7 +19,7 @@ export function SaveRecapButton({ roomId }: { roomId: string }): ReactElement {
     <>
       <ErrorText message={error} />
       {!!truncationWarning && (
-        <Banner icon={CircleAlertIcon} color={colors.warning} message={truncationWarning} />
+        <Banner icon={CircleAlertIcon} isWarning message={truncationWarning} />
       )}
       {savedPlaylistId ? (
         <Button
