@@ -12,9 +12,10 @@ export const commaSeparatedSchema = z
 const PERCENT_ENCODING_MESSAGE =
   'must have its special characters percent-encoded, such as % as %25'
 
+/** An unencoded `/`, `?` or `#` ends the host early, which puts a part of the password in messages. */
 function isPercentEncoded(url: string): boolean {
   const [error] = attempt(() => decodeURIComponent(url))
-  return !error
+  return !error && !/\/\/.*[/?#].*@/.test(url)
 }
 
 /** The settings of `createApp`. An entry point adds the settings of the services it hands in. */

@@ -28,6 +28,12 @@ test('requires a database name in DATABASE_URL', () => {
   )
 })
 
+test.each(['100%', '12#ab', '12?ab'])('refuses the unencoded password %s', password => {
+  expect(() => parseEnvironment({ REDIS_URL: `redis://app:${password}@redis.example` })).toThrow(
+    'REDIS_URL: must have its special characters percent-encoded'
+  )
+})
+
 test('reduces PUBLIC_URL to its origin', () => {
   expect(parseEnvironment({ PUBLIC_URL: 'HTTPS://Songround.example/' }).PUBLIC_URL).toBe(
     'https://songround.example'
