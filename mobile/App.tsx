@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import { ClientProvider } from '../src/client/ClientProvider'
 import type { ClientPlatform } from '../src/client/platform'
+import { CastProvider } from './src/cast/CastProvider'
 import { RootNavigator } from './src/navigation/RootNavigator'
 import { ServicesContext, type Services } from './src/platform/useServices'
 import { TvApp } from './src/tv/TvApp'
@@ -24,7 +25,13 @@ export function App({ platform, services }: AppProps): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <ClientProvider platform={platform}>
-            {Platform.isTV ? <TvApp /> : <RootNavigator />}
+            {Platform.isTV ? (
+              <TvApp />
+            ) : (
+              <CastProvider>
+                <RootNavigator />
+              </CastProvider>
+            )}
           </ClientProvider>
         </ServicesContext>
         <ToastHost />

@@ -1,7 +1,7 @@
 import { createElement } from 'react'
 import { AppRegistry, NativeModules } from 'react-native'
 import { App } from '../App'
-import { name } from '../app.json'
+import { castAppId, name } from '../app.json'
 import { storeBilling } from '../src/native/store-billing'
 import { createClientPlatform } from '../src/platform/client-platform'
 import { addTestLoginMenuItems } from './test-logins'
@@ -10,7 +10,7 @@ const DEV_SERVER_PORT = 3000
 
 const metroUrl = new URL(NativeModules.SourceCode.getConstants().scriptURL)
 const platform = createClientPlatform(`http://${metroUrl.hostname}:${DEV_SERVER_PORT}`)
-const services = { billing: storeBilling }
+const services = { castAppId, billing: storeBilling }
 
 addTestLoginMenuItems(platform)
 

@@ -1,9 +1,13 @@
 import type { FakeVideo } from '../../dev/catalog/fake-videos'
 import { createAccountCommands } from './account-commands'
+import { TEST_CAST_APP_ID } from './cast-app-id'
 import { startTestServer } from './test-server'
 
 const dependencies = {}
-const server = await startTestServer({ dependencies })
+const server = await startTestServer({
+  dependencies,
+  environment: { CAST_APP_ID: TEST_CAST_APP_ID }
+})
 
 const commands = {
   ...createAccountCommands(server, dependencies),

@@ -1,6 +1,7 @@
 // Replaces native modules only. Everything above them, navigation included, is the real code.
 import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest'
 import { resetGenericPassword } from 'react-native-keychain'
+import { installCastSdk, resetCastSdk } from './fake-cast-sdk'
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest')
@@ -28,8 +29,12 @@ jest.mock('react-native-keychain', () => {
     resetGenericPassword: async () => (credentials = false)
   }
 })
+jest.mock('react-native-webview', () => require('./fake-webview').webViewModule)
+jest.mock('@sayem314/react-native-keep-awake', () => ({ useKeepAwake: jest.fn() }))
+installCastSdk()
 
 beforeEach(async () => {
+  resetCastSdk()
   clearAllMockStorages()
   await resetGenericPassword()
 })

@@ -8,7 +8,7 @@ import { useServices } from '../platform/useServices'
 import { AccountScreen } from '../screens/account/AccountScreen'
 import { DisplayNameSheet } from '../screens/account/DisplayNameSheet'
 import { UpgradeScreen } from '../screens/account/UpgradeScreen'
-import { InAppDisplayScreen } from '../screens/displays/InAppDisplayScreen'
+import { inAppDisplayOptions, InAppDisplayScreen } from '../screens/displays/InAppDisplayScreen'
 import { ScreensSheet } from '../screens/displays/ScreensSheet'
 import { StartScreen } from '../screens/home/StartScreen'
 import { JoinScreen } from '../screens/join/JoinScreen'
@@ -59,7 +59,11 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Room" component={RoomScreen} />
         <Stack.Screen name="HostSettings" component={HostSettingsScreen} />
         <Stack.Screen name="Recap" component={RecapScreen} />
-        <Stack.Screen name="InAppDisplay" component={InAppDisplayScreen} />
+        <Stack.Screen
+          name="InAppDisplay"
+          component={InAppDisplayScreen}
+          options={inAppDisplayOptions}
+        />
         <Stack.Screen name="Playlists" component={PlaylistsScreen} />
         <Stack.Screen name="PublicPlaylists" component={PublicPlaylistsScreen} />
         <Stack.Screen name="PlaylistDetail" component={PlaylistDetailScreen} />

@@ -29,7 +29,7 @@ export type RootStackParamList = {
   Rating: undefined
 
   Screens: undefined
-  InAppDisplay: undefined
+  InAppDisplay: { roomId: string; isMirrored: boolean }
 
   Playlists: undefined
   PublicPlaylists: undefined

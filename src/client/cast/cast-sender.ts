@@ -10,6 +10,11 @@ export type CastAvailability =
   | 'unsupportedBrowser'
   | 'scriptLoadFailed'
 
+/** The dialog also searches for devices, so it is offered before any has been found. */
+export function canShowCastDialog(availability: CastAvailability): boolean {
+  return ['available', 'noDevices', 'noDevicesOrPermission'].includes(availability)
+}
+
 export interface CastSession {
   /** Empty when the device has none. */
   deviceName: string

@@ -4,19 +4,14 @@ import { useTranslate } from '../i18n/useTranslate'
 import { useSnapshot } from '../room/useSnapshot'
 import { useStore } from '../useStore'
 import type { CastController } from './cast-controller'
-import type { CastAvailability } from './cast-sender'
-
-const DIALOG_AVAILABILITIES: CastAvailability[] = [
-  'available',
-  'noDevices',
-  'noDevicesOrPermission'
-]
+import { canShowCastDialog, type CastAvailability } from './cast-sender'
 
 export interface Cast {
   availability: CastAvailability
   /** "Cast", "Connecting…" or "Casting to Living Room TV". */
   label: string
   description: string
+  isConnecting: boolean
   /** True while connecting or connected. The dialog then offers Stop casting. */
   hasSession: boolean
   canShowDialog: boolean
@@ -70,8 +65,9 @@ export function useCast(controller: CastController): Cast {
   return {
     ...getTexts(),
     availability,
+    isConnecting,
     hasSession: isConnecting || display !== null,
-    canShowDialog: DIALOG_AVAILABILITIES.includes(availability),
+    canShowDialog: canShowCastDialog(availability),
     showDialog: () => controller.sender.showDialog(),
     notice: getNotice()
   }

@@ -2,7 +2,15 @@ import type { TFunction } from 'i18next'
 import type { Display, DisplayKind } from '../../shared/protocol/displays'
 import type { Room, RoomSnapshot } from '../../shared/protocol/room-state'
 
-export type DisplayState = 'primary' | 'secondary' | 'waitingForKey' | 'backgrounded' | 'offline'
+type DisplayState = 'primary' | 'secondary' | 'waitingForKey' | 'backgrounded' | 'offline'
+
+const STATE_TONES = {
+  primary: 'success',
+  secondary: 'neutral',
+  waitingForKey: 'warning',
+  backgrounded: 'warning',
+  offline: 'danger'
+} as const satisfies Record<DisplayState, string>
 
 export interface DisplayRow {
   id: string
@@ -11,8 +19,8 @@ export interface DisplayRow {
   kind: DisplayKind
   /** Null when it would repeat `name`. */
   kindLabel: string | null
-  state: DisplayState
   stateLabel: string
+  stateTone: (typeof STATE_TONES)[DisplayState]
   canBecomePrimary: boolean
 }
 
@@ -49,7 +57,7 @@ export function createDisplayRows(
         name: nameCount === 1 ? name : `${name} (${nameCount})`,
         kind: display.kind,
         kindLabel: name === kindLabel ? null : kindLabel,
-        state,
+        stateTone: STATE_TONES[state],
         stateLabel: translate(`screens.states.${state}`),
         canBecomePrimary: state === 'secondary'
       }

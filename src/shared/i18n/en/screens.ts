@@ -21,6 +21,7 @@ export const screens = {
     lastMessage: 'The song and the queue wait until you add a screen.'
   },
   add: 'Add a screen',
+  moreOptions: 'Cast or mirror',
   pair: {
     label: 'Pair a TV',
     description: 'Scan the code on a smart TV, Android TV or laptop'
@@ -49,11 +50,10 @@ export const screens = {
     label: 'Mirror this device',
     description: 'Show this screen on a TV, wirelessly or by cable',
     openSettings: 'Open Cast settings',
-    settingsMissing: 'This device has no Cast settings screen. Use Quick Settings instead:',
-    cable: 'An HDMI cable or adapter works too.',
-    privacy: 'Turn on Do Not Disturb to keep notifications off the TV.',
+    settingsHint: 'Choose your TV in the Cast settings, then come back.',
+    note: 'An HDMI cable works too. Turn on Do Not Disturb to keep notifications off the TV.',
     controlsHint: 'Tap the video to bring the controls back.',
-    ratingNote: 'The TV shows the stars that you tap.',
+    ratingNote: 'Tap a star. Everyone can see it on the TV.',
     steps: {
       ios: {
         first: 'Open Control Center.',

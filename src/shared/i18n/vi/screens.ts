@@ -1,6 +1,6 @@
-import type { screens as en } from '../en/screens'
+import type { screens as english } from '../en/screens'
 
-export const screens: typeof en = {
+export const screens: typeof english = {
   title: 'Màn hình',
   summary: 'Một màn hình phát tiếng. Các màn hình khác chiếu cùng video và tắt tiếng.',
   empty: 'Chưa có màn hình nào. Hãy thêm một màn hình, hàng chờ sẽ tự phát.',
@@ -23,6 +23,7 @@ export const screens: typeof en = {
     lastMessage: 'Bài hát và hàng chờ sẽ đợi đến khi bạn thêm màn hình.'
   },
   add: 'Thêm màn hình',
+  moreOptions: 'Truyền hoặc phản chiếu',
   pair: {
     label: 'Ghép nối TV',
     description: 'Quét mã trên TV thông minh, Android TV hoặc máy tính'
@@ -51,11 +52,10 @@ export const screens: typeof en = {
     label: 'Phản chiếu thiết bị này',
     description: 'Chiếu màn hình này lên TV, không dây hoặc qua cáp',
     openSettings: 'Mở cài đặt Truyền',
-    settingsMissing: 'Thiết bị này không có mục cài đặt Truyền. Hãy dùng Cài đặt nhanh:',
-    cable: 'Bạn cũng có thể dùng cáp hoặc đầu chuyển HDMI.',
-    privacy: 'Bật Không làm phiền để thông báo không hiện lên TV.',
+    settingsHint: 'Chọn TV trong cài đặt Truyền rồi quay lại đây.',
+    note: 'Bạn cũng có thể dùng cáp HDMI. Bật Không làm phiền để thông báo không hiện lên TV.',
     controlsHint: 'Chạm vào video để hiện lại nút điều khiển.',
-    ratingNote: 'Số sao bạn chọn sẽ hiện trên TV.',
+    ratingNote: 'Chạm vào một ngôi sao. Mọi người đều thấy trên TV.',
     steps: {
       ios: {
         first: 'Mở Trung tâm điều khiển.',
