@@ -24,7 +24,7 @@ export const screens = {
   moreOptions: 'Cast or mirror',
   pair: {
     label: 'Pair a TV',
-    description: 'Scan the code on a smart TV, Android TV or laptop'
+    description: 'Use the code on a smart TV, Android TV or laptop'
   },
   window: {
     label: 'Play on this screen',

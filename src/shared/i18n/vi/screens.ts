@@ -26,7 +26,7 @@ export const screens: typeof english = {
   moreOptions: 'Truyền hoặc phản chiếu',
   pair: {
     label: 'Ghép nối TV',
-    description: 'Quét mã trên TV thông minh, Android TV hoặc máy tính'
+    description: 'Dùng mã trên TV thông minh, Android TV hoặc máy tính'
   },
   window: {
     label: 'Phát trên màn hình này',
