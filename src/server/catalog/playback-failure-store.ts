@@ -1,7 +1,7 @@
 import type { Sequelize } from 'sequelize'
 import { DAY_MS } from '../../shared/limits'
 import type { Clock } from '../clock'
-import { runWithWriteLock } from './locks'
+import { runWithWriteLock } from './write-lock'
 
 /** One room is no evidence: a TV's own network or configuration gives the same player errors. */
 const MIN_FAILED_ROOM_COUNT = 2

@@ -1,6 +1,6 @@
 import { difference } from 'es-toolkit'
+import { runUnlessLocked } from '../../database/named-lock'
 import type { CatalogContext } from '../catalog-context'
-import { runUnlessLocked } from '../locks'
 import type { YoutubeClient } from '../youtube/youtube-client'
 import { hasErrorKind, YoutubeError } from '../youtube/youtube-error'
 import { describeSource, type Source } from './source'
