@@ -1,5 +1,4 @@
 import { useState } from 'react'
-import { hasErrorCode } from '../../shared/protocol/errors'
 import { playlistRoutes } from '../../shared/protocol/playlists'
 import type { Notice } from '../action'
 import { useAsyncTask } from '../forms/useAsyncTask'
@@ -19,10 +18,11 @@ interface SaveSongOptions {
 }
 
 export interface SaveSong extends PlaylistRows {
-  /** The playlist that the song is being saved to. */
-  pendingPlaylistId: string | null
-  /** Why the latest save failed. */
-  failureNotice: Notice | null
+  /** The playlist of the latest save. */
+  selectedPlaylistId: string | null
+  isSaving: boolean
+  /** Set when the selected playlist is full. */
+  songLimitNotice: Notice | null
   saveSong: (playlistId: string) => void
   /** Creates a playlist and saves the song to it. Null until `startNewPlaylist`, unless the user has none. */
   newPlaylistForm: SingleFieldForm | null
@@ -39,9 +39,7 @@ export function useSaveSong({ videoId, onSaved, onUpgrade }: SaveSongOptions): S
   const selectedRow = ownRows.find(row => row.id === selectedPlaylistId) ?? null
   const songLimitNotice = useSongLimitNotice(selectedRow, onUpgrade)
 
-  const saveTask = useAsyncTask(async (playlistId: string) => {
-    setSelectedPlaylistId(playlistId)
-    setIsFormOpen(false)
+  async function addSong(playlistId: string): Promise<void> {
     const { playlist, isDuplicate } = await sendPlaylistChange(client, playlistRoutes.addSong, {
       playlistId,
       videoId
@@ -50,19 +48,21 @@ export function useSaveSong({ videoId, onSaved, onUpgrade }: SaveSongOptions): S
     const messageKey = isDuplicate ? 'playlists.save.duplicate' : 'playlists.save.saved'
     client.platform.showToast(translate(messageKey, { name: playlist.name }), 'success')
     onSaved()
+  }
+
+  const saveTask = useAsyncTask(async (playlistId: string) => {
+    setSelectedPlaylistId(playlistId)
+    setIsFormOpen(false)
+    await addSong(playlistId).catch(client.showError)
   })
   const saveSong = (playlistId: string): void => void saveTask.runTask(playlistId)
   const newPlaylistForm = useNewPlaylistForm({ onCreated: saveSong, onUpgrade })
 
-  function getFailureNotice(): Notice | null {
-    if (songLimitNotice && hasErrorCode(saveTask.error, 'playlistFull')) return songLimitNotice
-    return saveTask.errorMessage ? { message: saveTask.errorMessage, actions: [] } : null
-  }
-
   return {
     ...playlistRows,
-    pendingPlaylistId: saveTask.isPending ? selectedPlaylistId : null,
-    failureNotice: getFailureNotice(),
+    selectedPlaylistId,
+    isSaving: saveTask.isPending,
+    songLimitNotice: saveTask.isPending ? null : songLimitNotice,
     saveSong,
     newPlaylistForm: isFormOpen || ownRows.length === 0 ? newPlaylistForm : null,
     startNewPlaylist: () =>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { Linking } from 'react-native'
 import { useTranslate } from '../../../../src/client/i18n/useTranslate'
+import { useIsPremium } from '../../../../src/client/premium/useIsPremium'
 import { useOffers } from '../../../../src/client/premium/useOffers'
 import { usePurchase } from '../../../../src/client/premium/usePurchase'
 import { useClient } from '../../../../src/client/useClient'
@@ -18,6 +19,7 @@ export function PurchasePanel(): ReactElement {
   const { showError } = useClient()
   const { billing } = useServices()
   const { offers, selectedOffer, selectOffer, subscriptionUrl, ...loadState } = useOffers(billing)
+  const isPremium = useIsPremium()
   const purchase = usePurchase(billing)
   return (
     <>
@@ -37,6 +39,7 @@ export function PurchasePanel(): ReactElement {
               ))}
             </RowGroup>
             <Button
+              variant={isPremium ? 'secondary' : 'primary'}
               label={selectedOffer.buyLabel}
               isLoading={purchase.isBuying}
               disabled={purchase.isRestoring}

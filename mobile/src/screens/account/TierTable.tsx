@@ -51,6 +51,6 @@ export function TierTable({ rows }: { rows: FeatureRow[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 0, paddingStart: spacing.lg, paddingEnd: spacing.xs, paddingVertical: 10 },
-  value: { width: 76 }
+  row: { gap: 0, paddingStart: spacing.lg, paddingEnd: spacing.sm, paddingVertical: 10 },
+  value: { width: '27%' }
 })

@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { ChevronRightIcon, ListMusicIcon, type LucideIcon } from '../../ui/icons'
 import { IconTile } from '../../ui/IconTile'
 import { ListRow } from '../../ui/ListRow'
 import { colors, commonStyles, spacing } from '../../ui/theme'
 import { useLayout } from '../../ui/useLayout'
+
+const MIN_LINK_WIDTH = 170
 
 interface PlaylistCardProps {
   row: { name: string; detail: string }
@@ -21,6 +23,7 @@ export function PlaylistCard({
   children
 }: PlaylistCardProps): ReactElement {
   const { isNarrow } = useLayout()
+  const { fontScale } = useWindowDimensions()
   return (
     <View style={[commonStyles.card, styles.card]}>
       <ListRow
@@ -30,7 +33,7 @@ export function PlaylistCard({
         description={row.detail}
         trailing={!children && <ChevronRightIcon color={colors.textSecondary} size={20} />}
         onPress={onPress}
-        style={styles.link}
+        style={[styles.link, { flexBasis: MIN_LINK_WIDTH * fontScale }]}
       />
       {children && <View style={styles.control}>{children}</View>}
     </View>
@@ -44,6 +47,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end'
   },
-  link: { flexGrow: 1, flexBasis: 170, paddingHorizontal: spacing.md },
+  link: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
   control: { paddingEnd: spacing.sm, paddingVertical: spacing.sm }
 })

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { Fragment, type ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { useTranslate } from '../../../../src/client/i18n/useTranslate'
 import { useSaveSong, type SaveSong } from '../../../../src/client/playlists/useSaveSong'
@@ -23,7 +23,6 @@ function PlaylistPicker({ state }: { state: SaveSong }): ReactElement {
   }
   return (
     <View style={styles.list}>
-      <NoticeBanner notice={state.failureNotice} />
       <Button
         variant="tinted"
         icon={PlusIcon}
@@ -31,14 +30,14 @@ function PlaylistPicker({ state }: { state: SaveSong }): ReactElement {
         onPress={state.startNewPlaylist}
       />
       {state.ownRows.map(row => (
-        <PlaylistCard
-          key={row.id}
-          row={row}
-          icon={ListPlusIcon}
-          onPress={() => state.saveSong(row.id)}
-        >
-          {row.id === state.pendingPlaylistId && <ActivityIndicator color={colors.accent} />}
-        </PlaylistCard>
+        <Fragment key={row.id}>
+          <PlaylistCard row={row} icon={ListPlusIcon} onPress={() => state.saveSong(row.id)}>
+            {row.id === state.selectedPlaylistId && state.isSaving && (
+              <ActivityIndicator color={colors.accent} />
+            )}
+          </PlaylistCard>
+          {row.id === state.selectedPlaylistId && <NoticeBanner notice={state.songLimitNotice} />}
+        </Fragment>
       ))}
     </View>
   )

@@ -70,7 +70,7 @@ export const playlists = {
   },
   browse: {
     title: 'Public playlists',
-    description: 'Find and follow other people’s',
+    description: 'Follow what other people sing',
     queryLabel: 'Search by name',
     empty: 'Nobody has shared a playlist yet. Make one of yours public.',
     noResults: 'No public playlist has that name. Try fewer words.'
