@@ -1,0 +1,5 @@
+.chips {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: var(--space-sm);
+}
