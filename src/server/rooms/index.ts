@@ -4,6 +4,7 @@ import { createDisplayCleanupJob } from '../displays/display-cleanup-job'
 import { DisplayPresence } from '../displays/display-presence'
 import { addDisplayRoutes } from '../displays/display-routes'
 import { TvStatePublisher } from '../displays/tv-state-publisher'
+import { createAccessAuditJob } from '../realtime/access-audit-job'
 import { getActorChannel, getSessionChannel } from '../realtime/channels'
 import { createHandshakeMiddleware } from '../realtime/handshake'
 import { serveRequests } from '../realtime/request-dispatcher'
@@ -56,6 +57,7 @@ export async function mountRooms(
   addDisplayRoutes(context)
   scheduler.scheduleJob(createDeadlineJob(context, displayPresence))
   scheduler.scheduleJob(createDisplayCleanupJob(context))
+  scheduler.scheduleJob(createAccessAuditJob(context))
 
   return {
     ...createRoomService(context),

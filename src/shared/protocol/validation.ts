@@ -18,10 +18,10 @@ export function createCheck<Value>(
   return z.refine<Value>(isValid, { params: { protocolError: createProtocolError(code, params) } })
 }
 
-/** Control characters, zero-width spaces and bidirectional controls. Emoji joiners are kept. */
+/** Controls, zero-width spaces, bidirectional controls and lone surrogates, but no emoji joiners. */
 const INVISIBLE_CHARACTERS =
   // eslint-disable-next-line no-control-regex
-  /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g
+  /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ud800-\udfff]/gu
 
 export function normalizeText(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim().normalize('NFC')

@@ -1,5 +1,5 @@
 import { omit } from 'es-toolkit'
-import { describe, expect, test } from 'vitest'
+import { afterAll, describe, expect, test } from 'vitest'
 import { errors } from '../../../src/shared/i18n/en/errors'
 import { requestSchemas } from '../../../src/shared/protocol/events'
 import type { Route } from '../../../src/shared/protocol/route'
@@ -124,6 +124,18 @@ test.each(Object.entries(requestSchemas))(
     }
   }
 )
+
+test('markup stays text, a name loses its bidirectional controls and a title is unaltered', async () => {
+  const typedText = '<b>An</b>\u202e & "Chi"'
+  youtubeApi.addVideos([{ videoId: 'markupVideo', title: typedText }])
+  const host = await server.createRoom({ hostName: typedText })
+
+  await host.addSong('markupVideo')
+
+  expect((await host.fetchSnapshot()).entries).toMatchObject([
+    { singerName: '<b>An</b> & "Chi"', title: typedText }
+  ])
+})
 
 describe('a socket', () => {
   test.each(['unknown', 'constructor', 'error', 7])('is refused the event %j', async name => {

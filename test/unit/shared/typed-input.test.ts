@@ -9,6 +9,7 @@ test.each([
   ['a no-break space', 'An\u00a0Nguyen', 'An Nguyen'],
   ['NFD accents', 'Hiếu'.normalize('NFD'), 'Hiếu'],
   ['a bidirectional override', '\u202eAn', 'An'],
+  ['half of a surrogate pair', 'An🎤'.slice(0, -1), 'An'],
   ['markup', '<b>An</b>', '<b>An</b>'],
   ['24 decomposed letters', 'ế'.repeat(24).normalize('NFD'), 'ế'.repeat(24)],
   ['24 emoji', '🎤'.repeat(24), '🎤'.repeat(24)],
