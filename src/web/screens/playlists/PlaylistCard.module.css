@@ -1,0 +1,31 @@
+.list {
+  display: flex;
+  flex-direction: column;
+  gap: var(--space-sm);
+}
+
+.card {
+  display: flex;
+  flex: none;
+  align-items: center;
+  overflow: hidden;
+}
+
+.card > a > svg:first-child {
+  color: var(--color-accent);
+}
+
+.card > a:not(:only-child) > svg:last-child {
+  display: none;
+}
+
+.control {
+  flex: none;
+  margin-inline: calc(-1 * var(--space-sm)) var(--space-sm);
+}
+
+@media (max-width: 359px) {
+  .card > a > svg:first-child {
+    display: none;
+  }
+}

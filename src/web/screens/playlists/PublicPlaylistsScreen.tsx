@@ -1,0 +1,65 @@
+import { Globe } from 'lucide-react'
+import type { ReactNode } from 'react'
+import { useTranslate } from '../../../client/i18n/useTranslate'
+import type { PlaylistRow } from '../../../client/playlists/playlist-rows'
+import {
+  usePublicPlaylists,
+  type PublicPlaylists
+} from '../../../client/playlists/usePublicPlaylists'
+import { useReturnPath } from '../../shell/return-path'
+import { LoadBoundary } from '../../ui/LoadBoundary'
+import { RefreshErrorBanner } from '../../ui/RefreshErrorBanner'
+import { Screen } from '../../ui/Screen'
+import { EmptyState, ErrorState, LoadingState } from '../../ui/StateMessage'
+import { TextField } from '../../ui/TextField'
+import { VirtualList } from '../../ui/VirtualList'
+import { SignInPrompt } from '../account/SignInPrompt'
+import { FollowButton } from './FollowButton'
+import { PlaylistCard } from './PlaylistCard'
+
+const getRowKey = (row: PlaylistRow): string => row.id
+
+function PlaylistSearch({ search }: { search: PublicPlaylists }): ReactNode {
+  const translate = useTranslate()
+  const { setValue, ...field } = search.query
+  return (
+    <>
+      <TextField {...field} type="search" autoComplete="off" onChangeText={setValue} />
+      <LoadBoundary state={search}>
+        <RefreshErrorBanner state={search} />
+        {search.emptyMessage ? (
+          <EmptyState icon={Globe} message={search.emptyMessage} />
+        ) : (
+          <VirtualList
+            label={translate('playlists.browse.title')}
+            items={search.rows}
+            getKey={getRowKey}
+            renderItem={row => (
+              <PlaylistCard row={row}>{!row.isOwn && <FollowButton row={row} />}</PlaylistCard>
+            )}
+            onEndReached={search.loadMore}
+          />
+        )}
+        {search.isLoadingMore && <LoadingState />}
+        {search.loadMoreError && (
+          <ErrorState message={search.loadMoreError} onRetry={search.loadMore} />
+        )}
+      </LoadBoundary>
+    </>
+  )
+}
+
+export function PublicPlaylistsScreen(): ReactNode {
+  const translate = useTranslate()
+  const returnPath = useReturnPath('/playlists')
+  const search = usePublicPlaylists()
+  return (
+    <Screen title={translate('playlists.browse.title')} backHref={returnPath}>
+      {search.hasSession ? (
+        <PlaylistSearch search={search} />
+      ) : (
+        <SignInPrompt message={translate('playlists.signInPrompt')} />
+      )}
+    </Screen>
+  )
+}
