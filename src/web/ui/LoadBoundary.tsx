@@ -5,7 +5,7 @@ import { ErrorState, LoadingState } from './StateMessage'
 interface LoadBoundaryProps {
   state: LoadState
   /** Rendered once `state` is ready. */
-  children: ReactNode
+  children?: ReactNode
 }
 
 export function LoadBoundary({ state, children }: LoadBoundaryProps): ReactNode {
