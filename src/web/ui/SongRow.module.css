@@ -1,0 +1,56 @@
+.row {
+  display: flex;
+  align-items: center;
+  padding: var(--space-sm);
+  padding-inline-start: var(--space-md);
+}
+
+.highlighted {
+  border-color: var(--color-accent);
+}
+
+.thumbnail {
+  position: relative;
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: clamp(56px, 19vw, 88px);
+  aspect-ratio: 16 / 9;
+  overflow: hidden;
+  border-radius: var(--space-sm);
+  background: var(--color-card-border);
+  color: var(--color-text-secondary);
+}
+
+.thumbnail img {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+}
+
+.text {
+  flex: 1;
+  min-width: 0;
+  margin-inline: var(--space-md) var(--space-xs);
+}
+
+.title {
+  display: -webkit-box;
+  overflow: hidden;
+  font-size: var(--text-small);
+  line-height: 1.45;
+  overflow-wrap: anywhere;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
+.details {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 2px var(--space-sm);
+  margin-top: 2px;
+  color: var(--color-text-secondary);
+  font-size: var(--text-caption);
+}
