@@ -65,7 +65,6 @@ export async function pingRedis({ client, subscriber }: RedisConnections): Promi
   await Promise.all([client.ping(), subscriber.ping()]).catch(throwRedisOutage)
 }
 
-/** Sends the commands that were already written, then closes both connections. */
 export function closeRedis({ client, subscriber }: RedisConnections): void {
   client.disconnect()
   subscriber.disconnect()

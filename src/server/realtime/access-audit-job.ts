@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit'
 import { SECOND_MS } from '../../shared/limits'
 import type { PeriodicJob } from '../job-scheduler'
 import { findAccessErrorCode } from '../rooms/authorization'

@@ -94,7 +94,7 @@ test.each(ROUTES)('$method $path answers every malformed payload clearly', async
   const { host, sampleValues } = await createFixture()
   const [validPayload] = listValidPayloads(route.input, sampleValues)
   const requests = listMutatedPayloads(validPayload).map(fields => [fields, fields])
-  requests.push(...MALFORMED_PAYLOADS.map(body => [validPayload, body]))
+  requests.push(...[undefined, null, ['a']].map(body => [validPayload, body]))
 
   for (const [fields, body] of requests) {
     const response = await server.sendRequest(

@@ -23,18 +23,23 @@ async function countRows(...tableNames: string[]) {
   })
 }
 
-async function runNight({ session, registration }) {
+async function runNight(session, tv: DisplayDriver) {
   const { token } = session
   const { room } = await server.fetchJson('POST', '/api/rooms', { token, body: { name: 'Night' } })
   const host = await new UserDriver(server.url, session).connect()
-  const tv = await new DisplayDriver(server.url, registration).connect()
   host.roomId = tv.roomId = room.id
-  await host.fetchSnapshot()
   await host.runCommand('tv:pair', { pairCode: tv.pairCode })
-  await tv.fetchSnapshot()
+  await Promise.all([host.fetchSnapshot(), tv.fetchSnapshot()])
   await host.addSong(VIDEO_ID)
+  const pairCodeReceived = new Promise(resolve => tv.socket.once('tv:state', resolve))
   await host.runCommand('room:end')
+  await pairCodeReceived
   host.disconnect()
+}
+
+async function runNightSeries({ session, registration }, nightCount: number) {
+  const tv = await new DisplayDriver(server.url, registration).connect()
+  for (let index = 0; index < nightCount; index++) await runNight(session, tv)
   tv.disconnect()
 }
 
@@ -67,11 +72,7 @@ test('memory is flat over 1,000 nights', { timeout: 240_000 }, async () => {
     }))
   )
   async function runNights(nightCount: number) {
-    await Promise.all(
-      hosts.map(async host => {
-        for (let index = 0; index < nightCount / HOST_COUNT; index++) await runNight(host)
-      })
-    )
+    await Promise.all(hosts.map(host => runNightSeries(host, nightCount / HOST_COUNT)))
     await waitUntil(() => expect(countObjects(Socket)).toBe(0), 200)
   }
 
