@@ -126,6 +126,11 @@
     font-size: var(--text-small);
   }
 
+  .centered {
+    text-align: center;
+    text-wrap: balance;
+  }
+
   .section-title {
     color: var(--color-text-secondary);
     font-size: var(--text-caption);

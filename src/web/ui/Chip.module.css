@@ -6,8 +6,10 @@
 }
 
 .chip {
-  display: grid;
-  place-items: center;
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 6px;
   min-height: var(--size-chip);
   padding-inline: var(--space-md);
   border: 1px solid var(--color-control-border);

@@ -1,13 +1,16 @@
+import type { LucideIcon } from 'lucide-react'
 import type { ReactNode } from 'react'
 import styles from './Chip.module.css'
 
 interface ChipProps {
-  isSelected: boolean
+  icon?: LucideIcon
+  /** Omitted for a chip that does not toggle. */
+  isSelected?: boolean
   onClick: () => void
   children: ReactNode
 }
 
-export function Chip({ isSelected, onClick, children }: ChipProps): ReactNode {
+export function Chip({ icon: Icon, isSelected, onClick, children }: ChipProps): ReactNode {
   return (
     <button
       type="button"
@@ -15,7 +18,10 @@ export function Chip({ isSelected, onClick, children }: ChipProps): ReactNode {
       aria-pressed={isSelected}
       onClick={onClick}
     >
-      <span className={styles.chip}>{children}</span>
+      <span className={styles.chip}>
+        {Icon && <Icon size={16} />}
+        {children}
+      </span>
     </button>
   )
 }

@@ -2,7 +2,7 @@ import { Component, type ReactNode } from 'react'
 
 interface ErrorBoundaryProps {
   /** A change of this value renders `children` again. */
-  resetKey: string
+  resetKey?: string
   fallback: ReactNode
   children: ReactNode
 }

@@ -31,7 +31,7 @@
 }
 
 @media (hover: hover) {
-  .button:hover:not(:disabled) {
+  .button:hover:not([aria-disabled='true']) {
     background-image: linear-gradient(var(--color-card-border), var(--color-card-border));
   }
 }

@@ -16,11 +16,14 @@ function getClassName(variant: IconAppearance['variant'] = 'plain', className?: 
   return joinClassNames('pressable', styles.button, styles[variant], className)
 }
 
+/** `disabled` is applied as `aria-disabled`, so a briefly disabled button keeps the keyboard focus. */
 export function IconButton({
   icon: Icon,
   label,
   variant,
   className,
+  disabled,
+  onClick,
   ...buttonProps
 }: IconAppearance & ComponentProps<'button'>): ReactNode {
   return (
@@ -29,6 +32,8 @@ export function IconButton({
       className={getClassName(variant, className)}
       aria-label={label}
       title={label}
+      aria-disabled={disabled}
+      onClick={disabled ? undefined : onClick}
       {...buttonProps}
     >
       <Icon size={20} />

@@ -8,7 +8,7 @@ import styles from './Screen.module.css'
 import { ScrollArea } from './ScrollArea'
 
 /** A scrolling page with one centred column under `header`. */
-export function Page({ header, children }: { header: ReactNode; children: ReactNode }): ReactNode {
+export function Page({ header, children }: { header?: ReactNode; children: ReactNode }): ReactNode {
   return (
     <ScrollArea className={styles.page}>
       {header}

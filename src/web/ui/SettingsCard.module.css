@@ -66,6 +66,12 @@
   padding: var(--space-xs) var(--space-lg) var(--space-lg);
 }
 
+.radio {
+  width: 22px;
+  height: 22px;
+  accent-color: var(--color-accent);
+}
+
 .switch {
   flex: none;
   width: 50px;

@@ -119,3 +119,29 @@ export function ButtonRow({
     </button>
   )
 }
+
+interface RadioRowProps extends RowContentProps {
+  groupName: string
+  isSelected: boolean
+  onSelect: () => void
+}
+
+export function RadioRow({
+  groupName,
+  isSelected,
+  onSelect,
+  ...content
+}: RadioRowProps): ReactNode {
+  return (
+    <label className={`${styles.row} ${styles.interactive}`}>
+      <RowContent {...content} />
+      <input
+        type="radio"
+        name={groupName}
+        className={styles.radio}
+        checked={isSelected}
+        onChange={onSelect}
+      />
+    </label>
+  )
+}

@@ -1,5 +1,6 @@
 .row {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   padding: var(--space-sm);
   padding-inline-start: var(--space-md);
@@ -53,4 +54,14 @@
   margin-top: 2px;
   color: var(--color-text-secondary);
   font-size: var(--text-caption);
+  overflow-wrap: anywhere;
+}
+
+.footer {
+  display: grid;
+  grid-auto-columns: 1fr;
+  grid-auto-flow: column;
+  gap: var(--space-sm);
+  width: 100%;
+  padding: var(--space-sm) var(--space-xs) var(--space-xs) 0;
 }

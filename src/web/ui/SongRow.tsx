@@ -13,6 +13,8 @@ interface SongRowProps {
   isHighlighted?: boolean
   /** Buttons at the trailing edge. */
   children?: ReactNode
+  /** Buttons that share a full-width line at the bottom. */
+  footer?: ReactNode
 }
 
 export function SongRow({
@@ -21,7 +23,8 @@ export function SongRow({
   details,
   dragHandle,
   isHighlighted,
-  children
+  children,
+  footer
 }: SongRowProps): ReactNode {
   return (
     <div className={joinClassNames('card', styles.row, isHighlighted && styles.highlighted)}>
@@ -37,6 +40,7 @@ export function SongRow({
         <div className={styles.details}>{details}</div>
       </div>
       {children}
+      {footer && <div className={styles.footer}>{footer}</div>}
     </div>
   )
 }

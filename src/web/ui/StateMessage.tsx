@@ -32,7 +32,7 @@ export function ErrorState({
   onRetry
 }: {
   message: string
-  onRetry: () => void
+  onRetry?: () => void
 }): ReactNode {
   const translate = useTranslate()
   return (
@@ -43,9 +43,11 @@ export function ErrorState({
       <p role="alert" className={styles.message}>
         {message}
       </p>
-      <Button isCompact icon={RotateCw} onClick={() => onRetry()}>
-        {translate('common.retry')}
-      </Button>
+      {onRetry && (
+        <Button isCompact icon={RotateCw} onClick={() => onRetry()}>
+          {translate('common.retry')}
+        </Button>
+      )}
     </div>
   )
 }

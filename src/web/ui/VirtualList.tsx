@@ -25,6 +25,10 @@ export interface VirtualListProps<Item> {
   onEndReached?: () => void
 }
 
+export function getRowId(row: { id: string }): string {
+  return row.id
+}
+
 /** Renders the rows near the viewport of the enclosing `ScrollArea` or `Screen`. */
 export function VirtualList<Item>({
   label,

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+import markUrl from '../../../assets/mark.svg'
+
+export function Mark({ size }: { size: number }): ReactNode {
+  return <img src={markUrl} alt="" width={size} height={size} />
+}
