@@ -9,10 +9,8 @@ import { IconButton } from '../../ui/IconButton'
 import { Section } from '../../ui/Section'
 import { SongRow } from '../../ui/SongRow'
 import { SortableList } from '../../ui/SortableList'
-import { VirtualList } from '../../ui/VirtualList'
+import { getRowId, VirtualList } from '../../ui/VirtualList'
 import { PlaylistSongMenu } from './PlaylistSongMenu'
-
-const getRowKey = (row: PlaylistSongRow): string => row.id
 
 function AddSongButton({ row }: { row: PlaylistSongRow }): ReactNode {
   const translate = useTranslate()
@@ -66,7 +64,7 @@ export function PlaylistSongs({ detail, isInRoom }: PlaylistSongsProps): ReactNo
   const listProps = {
     label: translate('playlists.detail.songs'),
     items: songRows,
-    getKey: getRowKey,
+    getKey: getRowId,
     renderItem: renderRow
   }
   return (
@@ -75,9 +73,7 @@ export function PlaylistSongs({ detail, isInRoom }: PlaylistSongsProps): ReactNo
         <SortableList
           {...listProps}
           getTitle={row => row.title}
-          onMove={({ id }, toIndex) =>
-            detail.moveSong(songRows.map(getRowKey).indexOf(id), toIndex)
-          }
+          onMove={({ id }, toIndex) => detail.moveSong(songRows.map(getRowId).indexOf(id), toIndex)}
         />
       ) : (
         <VirtualList {...listProps} />

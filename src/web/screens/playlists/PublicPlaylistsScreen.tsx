@@ -1,30 +1,27 @@
 import { Globe } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { useTranslate } from '../../../client/i18n/useTranslate'
-import type { PlaylistRow } from '../../../client/playlists/playlist-rows'
 import {
   usePublicPlaylists,
   type PublicPlaylists
 } from '../../../client/playlists/usePublicPlaylists'
 import { useReturnPath } from '../../shell/return-path'
+import { bindField } from '../../ui/bind-controls'
 import { LoadBoundary } from '../../ui/LoadBoundary'
 import { RefreshErrorBanner } from '../../ui/RefreshErrorBanner'
 import { Screen } from '../../ui/Screen'
 import { EmptyState, ErrorState, LoadingState } from '../../ui/StateMessage'
 import { TextField } from '../../ui/TextField'
-import { VirtualList } from '../../ui/VirtualList'
+import { getRowId, VirtualList } from '../../ui/VirtualList'
 import { SignInPrompt } from '../account/SignInPrompt'
 import { FollowButton } from './FollowButton'
 import { PlaylistCard } from './PlaylistCard'
 
-const getRowKey = (row: PlaylistRow): string => row.id
-
 function PlaylistSearch({ search }: { search: PublicPlaylists }): ReactNode {
   const translate = useTranslate()
-  const { setValue, ...field } = search.query
   return (
     <>
-      <TextField {...field} type="search" autoComplete="off" onChangeText={setValue} />
+      <TextField {...bindField(search.query)} type="search" autoComplete="off" />
       <LoadBoundary state={search}>
         <RefreshErrorBanner state={search} />
         {search.emptyMessage ? (
@@ -33,7 +30,7 @@ function PlaylistSearch({ search }: { search: PublicPlaylists }): ReactNode {
           <VirtualList
             label={translate('playlists.browse.title')}
             items={search.rows}
-            getKey={getRowKey}
+            getKey={getRowId}
             renderItem={row => (
               <PlaylistCard row={row}>{!row.isOwn && <FollowButton row={row} />}</PlaylistCard>
             )}
