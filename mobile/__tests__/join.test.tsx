@@ -129,7 +129,7 @@ test("a TV's QR code in the Join scanner leads to Pair TV", async () => {
 
 test('the consent line links to the terms and the privacy policy', async () => {
   await launchApp({ path: '/join' })
-  await pressControl('link', 'Terms')
+  await pressControl('link', 'Terms of use')
   await pressControl('link', 'Privacy policy')
   expect(jest.mocked(Linking.openURL).mock.calls).toEqual([
     [`${server.url}/terms`],

@@ -3,7 +3,7 @@ import { getGenericPassword } from 'react-native-keychain'
 import QRCode from 'react-native-qrcode-svg'
 import Share from 'react-native-share'
 import { launchApp, openTab, pressButton, pressControl, server, typeText } from './support/app'
-import { openLink, setDeviceLanguage } from './support/device'
+import { answerAlert, openLink, setDeviceLanguage } from './support/device'
 import { createParty, findRow } from './support/room'
 import { requestSignInLink, signInByEmail } from './support/sign-in'
 
@@ -132,6 +132,16 @@ describe('Create room', () => {
       rotation: true,
       hasPassword: true
     })
+  })
+
+  test('Back asks before it discards the typed name', async () => {
+    await openCreateRoom()
+    await pressButton('Back')
+    await answerAlert('Cancel')
+    expect(screen.getByLabelText('Room name')).toHaveDisplayValue('Friday')
+    await pressButton('Back')
+    await answerAlert('Discard')
+    expect(await screen.findByText('Hi, Mai')).toBeVisible()
   })
 
   test('Share invite opens the share sheet with the link', async () => {

@@ -29,7 +29,11 @@ export function Sheet({ title, isScrollable = true, children }: SheetProps): Rea
     <View
       collapsable={false}
       onAccessibilityEscape={navigation.goBack}
-      style={[{ maxHeight, paddingBottom: insets.bottom }, !isScrollable && { height: maxHeight }]}
+      style={[
+        commonStyles.column,
+        { maxHeight, paddingBottom: insets.bottom },
+        !isScrollable && { height: maxHeight }
+      ]}
     >
       <View style={[commonStyles.row, styles.header]}>
         <Text role="heading" variant="subtitle" numberOfLines={2} style={commonStyles.fill}>

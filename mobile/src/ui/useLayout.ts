@@ -15,9 +15,11 @@ interface Layout {
 
 export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions()
+  const isWide = width >= sizes.wideLayout
+  const paneWidth = isWide ? width / 2 : width
   return {
-    isWide: width >= sizes.wideLayout,
-    isNarrow: width / fontScale < MIN_REGULAR_WIDTH,
+    isWide,
+    isNarrow: paneWidth / fontScale < MIN_REGULAR_WIDTH,
     isShort: height / fontScale < MIN_REGULAR_HEIGHT
   }
 }

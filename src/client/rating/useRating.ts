@@ -38,8 +38,8 @@ export interface Rating {
   hint: string
 }
 
-/** The content of the rating sheet; null outside the rating window. */
-export function useRating(): Rating | null {
+/** Returns null outside the rating window. `prompt` replaces the default. */
+export function useRating(prompt?: string): Rating | null {
   const client = useClient()
   const translate = useTranslate()
   const userId = useUser()?.id
@@ -62,8 +62,10 @@ export function useRating(): Rating | null {
   const isSinger = entry.addedBy === userId
   const shownRating = pendingRating ?? savedRating
   const selectedStars = shownRating?.entryId === entry.id ? shownRating.stars : 0
-  const raterHintKey =
-    savedRating?.entryId === entry.id ? 'room.rating.saved' : 'room.rating.prompt'
+  const raterHint =
+    savedRating?.entryId === entry.id
+      ? translate('room.rating.saved')
+      : (prompt ?? translate('room.rating.prompt'))
   const remainingMs = clamp(phaseEndsAt - serverTime, 0, PHASE_DURATIONS_MS.rating)
   const singer = createSingerLabeler(members)(entry)
   return {
@@ -82,6 +84,6 @@ export function useRating(): Rating | null {
       isDisabled: isSinger || !isOnline,
       onSelect: () => void submitRating(entry.id, stars)
     })),
-    hint: translate(isSinger ? 'room.rating.ownSong' : raterHintKey)
+    hint: isSinger ? translate('room.rating.ownSong') : raterHint
   }
 }

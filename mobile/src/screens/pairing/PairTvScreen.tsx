@@ -57,7 +57,7 @@ export function PairTvScreen({ navigation, route }: RootScreenProps<'PairTv'>): 
             <Button
               variant="plain"
               isCompact
-              label={translate('phone.otherScreens')}
+              label={translate('screens.moreOptions')}
               onPress={() => navigation.dispatch(createOpenRoomAction(currentRoomId, 'Screens'))}
             />
           )}

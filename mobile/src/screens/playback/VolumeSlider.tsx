@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useVolume } from '../../../../src/client/playback/useVolume'
 import { Volume2Icon } from '../../ui/icons'
@@ -8,8 +8,6 @@ import { colors, commonStyles, MAX_BAR_FONT_SCALE, sizes, spacing } from '../../
 
 export function VolumeSlider(): ReactElement {
   const { label, volume, setVolume, isDisabled, note } = useVolume()
-  // The native slider moves its thumb whenever `value` changes, so `value` is fixed during a drag.
-  const [dragStartVolume, setDragStartVolume] = useState<number | null>(null)
 
   if (note) {
     return (
@@ -27,11 +25,10 @@ export function VolumeSlider(): ReactElement {
         maximumValue={100}
         step={1}
         tapToSeek
-        value={dragStartVolume ?? volume}
+        value={volume}
         disabled={isDisabled}
         onValueChange={setVolume}
-        onSlidingStart={() => setDragStartVolume(volume)}
-        onSlidingComplete={() => setDragStartVolume(null)}
+
         minimumTrackTintColor={colors.text}
         maximumTrackTintColor={colors.controlBorder}
         thumbTintColor={colors.white}

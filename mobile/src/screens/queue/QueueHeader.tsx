@@ -28,13 +28,22 @@ export function QueueHeader({
       {!!tvStatus.hint && (
         <Banner icon={TvIcon} message={tvStatus.hint}>
           {tvStatus.canPair && (
-            <Button
-              variant="tinted"
-              isCompact
-              label={translate('room.pair.title')}
-              disabled={!isOnline}
-              onPress={() => navigation.navigate('PairTv', { roomId })}
-            />
+            <View style={styles.buttons}>
+              <Button
+                variant="plain"
+                isCompact
+                label={translate('screens.moreOptions')}
+                disabled={!isOnline}
+                onPress={() => navigation.navigate('Screens')}
+              />
+              <Button
+                variant="tinted"
+                isCompact
+                label={translate('room.pair.title')}
+                disabled={!isOnline}
+                onPress={() => navigation.navigate('PairTv', { roomId })}
+              />
+            </View>
           )}
         </Banner>
       )}
@@ -56,4 +65,7 @@ export function QueueHeader({
   )
 }
 
-const styles = StyleSheet.create({ header: { flexGrow: 1, gap: spacing.sm } })
+const styles = StyleSheet.create({
+  header: { flexGrow: 1, gap: spacing.sm },
+  buttons: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' }
+})

@@ -10,9 +10,9 @@ import { useAnnouncement } from '../../ui/useAnnouncement'
 import { useLayout } from '../../ui/useLayout'
 
 /** Renders nothing outside the rating window. */
-export function RatingForm(): ReactElement | null {
+export function RatingForm({ prompt }: { prompt?: string }): ReactElement | null {
   const { isShort } = useLayout()
-  const rating = useRating()
+  const rating = useRating(prompt)
   useAnnouncement(rating && `${rating.heading}. ${rating.hint}`)
   if (!rating) return null
   return (

@@ -4,6 +4,7 @@ import { useTranslate } from '../../../../src/client/i18n/useTranslate'
 import { useCreateRoom } from '../../../../src/client/settings/useCreateRoom'
 import type { RootScreenProps } from '../../navigation/routes'
 import { createOpenRoomAction } from '../../navigation/stack-actions'
+import { useDiscardConfirmation } from '../../navigation/useDiscardConfirmation'
 import { bindField } from '../../ui/bind-field'
 import { Button } from '../../ui/Button'
 import { EmptyState } from '../../ui/EmptyState'
@@ -30,6 +31,7 @@ export function CreateRoomScreen({
       else navigation.dispatch(createOpenRoomAction(roomId, 'Invite'))
     }
   })
+  useDiscardConfirmation(!!form.name.value || !!form.password?.value)
   const header = <Header title={translate('room.create.title')} />
 
   if (form.needsSignIn) {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { useTranslate } from '../../../../src/client/i18n/useTranslate'
 import { useHostSettings } from '../../../../src/client/settings/useHostSettings'
+import { useDiscardConfirmation } from '../../navigation/useDiscardConfirmation'
 import { useRoomNavigation } from '../../navigation/useRoomNavigation'
 import { bindField } from '../../ui/bind-field'
 import { Button } from '../../ui/Button'
@@ -21,6 +22,7 @@ import { ToggleRow } from './ToggleRow'
 export function HostSettingsScreen(): ReactElement {
   const translate = useTranslate()
   const settings = useHostSettings(useRoomNavigation())
+  useDiscardConfirmation(!!settings?.password?.value)
   const header = (
     <>
       <Header title={translate('room.settings.title')} />

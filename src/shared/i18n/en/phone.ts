@@ -9,7 +9,9 @@ export const phone = {
   consent: 'By continuing, you accept our terms and privacy policy.',
   signInToHost: 'Sign in to host a room. Your guests need no account.',
   playlistsHint: 'Keep your favourite songs',
-  otherScreens: 'No TV? Play on another screen',
+  discardTitle: 'Leave without saving?',
+  discardMessage: 'What you typed will be lost.',
+  discard: 'Discard',
   clearSinger: 'Sing it myself',
   dragHint: 'Hold and drag to move the song'
 }

@@ -11,7 +11,9 @@ export const phone: typeof english = {
   consent: 'Khi tiếp tục, bạn đồng ý với điều khoản và chính sách quyền riêng tư của chúng tôi.',
   signInToHost: 'Đăng nhập để mở phòng. Khách của bạn không cần tài khoản.',
   playlistsHint: 'Lưu những bài tủ của bạn',
-  otherScreens: 'Không có TV? Phát trên màn hình khác',
+  discardTitle: 'Thoát mà không lưu?',
+  discardMessage: 'Nội dung bạn vừa nhập sẽ bị mất.',
+  discard: 'Không lưu',
   clearSinger: 'Tôi tự hát',
   dragHint: 'Giữ và kéo để di chuyển bài hát'
 }
