@@ -4,6 +4,7 @@ import { CurrentScreen } from './screens/CurrentScreen'
 import { DisconnectNotice } from './screens/DisconnectNotice'
 import { BlockedNotice, PausedNotice } from './screens/PlaybackNotices'
 import { isPlayerVisible } from './playback/player-visibility'
+import { PlayerCaption } from './ui/PlayerCaption'
 import { useSessionState, useStage } from './useStage'
 
 export const PLAYER_ELEMENT_ID = 'player'
@@ -28,6 +29,7 @@ export function Stage(): ReactElement {
     <main className={notice ? 'stage has-notice' : 'stage'}>
       <div id={PLAYER_ELEMENT_ID} className={showsPlayer ? 'player is-visible' : 'player'} />
       {!showsPlayer && <CurrentScreen />}
+      {showsPlayer && notice && <PlayerCaption snapshot={snapshot} />}
       {notice}
     </main>
   )

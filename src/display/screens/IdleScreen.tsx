@@ -7,7 +7,7 @@ import { RoomFrame } from '../ui/RoomFrame'
 import { SoundPrompt } from '../ui/SoundPrompt'
 import { useStage } from '../useStage'
 
-const MAX_LISTED_MEMBER_COUNT = 8
+const MAX_LISTED_MEMBER_COUNT = 7
 
 /** Lists the newest members, so that a guest who has just joined sees their name appear. */
 function MemberList({ members }: { members: Member[] }): ReactElement {

@@ -20,7 +20,7 @@ export function RatingScreen({ snapshot, entry, singer }: EntryScreenProps): Rea
           <Message template={rating.title} values={{ name: <SingerName singer={singer} /> }} />
         </h1>
         <p className="instruction">{rating.hint}</p>
-        <p className="chip-row is-large">
+        <p className="chip-row">
           <Chip icon={Star} tone="accent">
             <Message template={rating.count} values={{ count: room.ratingCount }} />
           </Chip>

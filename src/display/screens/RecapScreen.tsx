@@ -1,3 +1,4 @@
+import { Clock, MicVocal, Music, Trophy, type LucideIcon } from 'lucide-react'
 import type { ReactElement, ReactNode } from 'react'
 import type { Recap } from '../../shared/protocol/room-state'
 import { Frame } from '../ui/Frame'
@@ -6,15 +7,19 @@ import { PairCard } from '../ui/PairCard'
 import { useSessionState, useStage } from '../useStage'
 
 interface StatisticProps {
-  label: string
+  icon: LucideIcon
+  label: ReactNode
   isWide?: boolean
   children: ReactNode
 }
 
-function Statistic({ label, isWide, children }: StatisticProps): ReactElement {
+function Statistic({ icon: Icon, label, isWide, children }: StatisticProps): ReactElement {
   return (
     <div className={isWide ? 'card statistic is-wide' : 'card statistic'}>
-      <dt className="caption">{label}</dt>
+      <dt className="caption truncated">
+        <Icon className="statistic-icon" />
+        {label}
+      </dt>
       <dd className="statistic-value truncated">{children}</dd>
     </div>
   )
@@ -36,19 +41,26 @@ export function RecapScreen({ roomName, recap }: { roomName: string; recap: Reca
       <div className="main-column">
         <h1 className="headline">{messages.recap.title}</h1>
         <dl className="statistics">
-          <Statistic label={messages.recap.songCount}>{songCount}</Statistic>
-          <Statistic label={messages.recap.timeSung}>
+          <Statistic icon={Music} label={messages.recap.songCount}>
+            {songCount}
+          </Statistic>
+          <Statistic icon={Clock} label={messages.recap.timeSung}>
             <Duration durationSec={secondsSung} />
           </Statistic>
           {topSingerName && (
-            <Statistic label={messages.recap.topSinger} isWide>
+            <Statistic icon={MicVocal} label={messages.recap.topSinger} isWide>
               <bdi>{topSingerName}</bdi>
             </Statistic>
           )}
           {topSong && (
-            <Statistic label={messages.recap.topSong} isWide>
-              <span className="statistic-score">{topSong.score}</span>{' '}
-              <bdi>{topSong.singerName}</bdi> – <bdi>{topSong.title}</bdi>
+            <Statistic
+              icon={Trophy}
+              label={
+                <Message template={messages.recap.topSong} values={{ name: topSong.singerName }} />
+              }
+              isWide
+            >
+              <span className="statistic-score">{topSong.score}</span> <bdi>{topSong.title}</bdi>
             </Statistic>
           )}
         </dl>

@@ -24,13 +24,11 @@ function ScoreRing({ score }: { score: number | null }): ReactElement {
       {score === null ? (
         <p className="no-ratings">{noRatings}</p>
       ) : (
-        <>
-          <output className="score" aria-label={label} aria-busy={shownScore !== score}>
-            {shownScore}
-          </output>
-          <Stars starCount={shownScore / POINTS_PER_STAR} />
-        </>
+        <output className="score" aria-label={label} aria-busy={shownScore !== score}>
+          {shownScore}
+        </output>
       )}
+      <Stars starCount={shownScore / POINTS_PER_STAR} />
     </DotRing>
   )
 }

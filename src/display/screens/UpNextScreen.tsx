@@ -1,12 +1,9 @@
-import { Pause } from 'lucide-react'
 import type { ReactElement } from 'react'
 import { PHASE_DURATIONS_MS } from '../../shared/limits'
 import type { RoomSnapshot } from '../../shared/protocol/room-state'
 import { computePlaybackOrder } from '../../shared/room/playback-order'
-import { Chip } from '../ui/Chip'
 import { Countdown } from '../ui/Countdown'
 import { JoinCard } from '../ui/JoinCard'
-import { PauseLabel } from '../ui/PauseLabel'
 import { RoomFrame } from '../ui/RoomFrame'
 import { getSinger } from '../ui/singer'
 import { SingerName } from '../ui/SingerName'
@@ -66,13 +63,6 @@ export function UpNextScreen({ snapshot, entry, singer }: EntryScreenProps): Rea
           <span className="visually-hidden"> – </span>
           <bdi className="song-title">{entry.title}</bdi>
         </h1>
-        {room.playback === 'paused' && (
-          <p className="chip-row">
-            <Chip icon={Pause} tone="accent">
-              <PauseLabel snapshot={snapshot} />
-            </Chip>
-          </p>
-        )}
       </div>
       <JoinCard room={room} size="small" />
     </RoomFrame>

@@ -61,9 +61,6 @@
 
 .chip-row {
   margin-top: 1em;
-}
-
-.chip-row.is-large {
   font-size: 1.4rem;
 }
 
@@ -87,8 +84,8 @@
   border-color: var(--accent);
   background: var(--accent);
   box-shadow:
-    0 0 0 4px var(--background),
-    0 0 0 7px var(--accent);
+    0 0 0 0.15rem var(--background),
+    0 0 0 0.3rem var(--accent);
   color: var(--onAccent);
 }
 

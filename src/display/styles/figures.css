@@ -13,7 +13,7 @@
 }
 
 .code-card.is-medium {
-  font-size: 1.45rem;
+  font-size: 1.38rem;
 }
 
 .code-card.is-small {
@@ -62,7 +62,9 @@
 }
 
 .dot-ring.is-small {
-  font-size: 2.5rem;
+  width: 2.2em;
+  height: 2.2em;
+  font-size: 3.4rem;
 }
 
 .dot-ring.is-large {
@@ -99,6 +101,7 @@
 
 .no-ratings {
   width: 14rem;
+  margin-bottom: 0.8rem;
   font-size: 2.4rem;
   font-weight: 800;
   line-height: 1.15;

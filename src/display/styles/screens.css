@@ -45,7 +45,7 @@
 }
 
 .members {
-  margin-top: 2.4rem;
+  margin-top: 2rem;
 }
 
 .member-list {
@@ -54,8 +54,9 @@
 }
 
 .member {
-  max-width: 31.5%;
+  max-width: 48.5%;
   margin: 0.6rem 1.5% 0 0;
+  font-size: 1.2rem;
   animation: fade-in var(--transitionDuration);
 }
 
@@ -73,21 +74,10 @@
 
 .singer-name {
   display: block;
+  margin-top: 0.5rem;
   letter-spacing: -0.03em;
   line-height: 1.15;
   text-align: left;
-}
-
-.singer-name.is-large {
-  font-size: 7rem;
-}
-
-.singer-name.is-medium {
-  font-size: 4.6rem;
-}
-
-.singer-name.is-small {
-  font-size: 3.4rem;
 }
 
 .song-title,
@@ -146,15 +136,29 @@
 }
 
 .statistic {
-  width: calc(50% - 0.35rem);
+  position: relative;
+  width: calc(64% - 0.35rem);
   margin-top: 0.7rem;
-  padding: 0.8rem 1.2rem;
-  font-size: 2.1rem;
+  padding: 0.8rem 1.2rem 0.8rem 4.8rem;
+  font-size: 2rem;
+}
+
+.statistic:first-child {
+  width: calc(36% - 0.35rem);
 }
 
 .statistic.is-wide {
   width: 100%;
-  font-size: 1.5rem;
+  font-size: 1.7rem;
+}
+
+.statistic-icon {
+  position: absolute;
+  top: calc(50% - 1.1rem);
+  left: 1.3rem;
+  width: 2.2rem;
+  height: 2.2rem;
+  color: var(--accent);
 }
 
 .statistic-value {

@@ -31,12 +31,50 @@
   border: 0;
 }
 
+.stage.has-notice {
+  background: radial-gradient(75% 110% at 10% -5%, var(--glowAmber), transparent);
+}
+
+/* YouTube's policies require a player of at least 200 by 200 px. */
 .has-notice .player {
   top: 20%;
   left: 5%;
   width: 60%;
+  min-width: 200px;
   height: 60%;
+  min-height: 200px;
   box-shadow: 0 0 0 1px var(--cardBorderTop);
+}
+
+.player-header {
+  position: absolute;
+  top: 5%;
+  left: 5%;
+  width: 60%;
+}
+
+.player-caption {
+  position: absolute;
+  top: 83%;
+  left: 5%;
+  width: 60%;
+}
+
+.player-singer {
+  font-size: 1.7rem;
+  font-weight: 800;
+}
+
+@media (max-height: 333px), (orientation: portrait) {
+  .has-notice .player {
+    top: 5%;
+    height: 90%;
+  }
+
+  .player-header,
+  .player-caption {
+    display: none;
+  }
 }
 
 .has-notice .frame {
@@ -95,6 +133,7 @@
 }
 
 .frame-status .chip {
+  max-width: 22rem;
   margin-left: 0.8rem;
 }
 
@@ -118,7 +157,6 @@
 
 @media (orientation: portrait) {
   .has-notice .player {
-    top: 5%;
     width: 90%;
     height: 45%;
   }

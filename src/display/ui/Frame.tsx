@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from 'react'
-import markUrl from '../../../assets/mark.svg'
+import { FrameHeader, type FrameHeaderProps } from './FrameHeader'
 
-interface FrameProps {
-  roomName?: string
+interface FrameProps extends FrameHeaderProps {
   /** Tints the backdrop. */
   glowColor?: string
-  status?: ReactNode
   footer?: ReactNode
   children: ReactNode
 }
@@ -15,13 +13,7 @@ export function Frame({ roomName, glowColor, status, footer, children }: FramePr
   return (
     <div className="frame">
       <div className="frame-glow" style={{ color: glowColor }} />
-      <header className="frame-header">
-        <img className="frame-mark" src={markUrl} alt="" />
-        <bdi className="frame-name truncated">{roomName ?? 'Songround'}</bdi>
-        <div className="frame-status" role="status">
-          {status}
-        </div>
-      </header>
+      <FrameHeader roomName={roomName} status={status} />
       <div className="frame-body">{children}</div>
       <footer className="frame-footer">{footer}</footer>
     </div>

@@ -1,10 +1,11 @@
-import { Hourglass, VolumeX, WifiOff } from 'lucide-react'
+import { Hourglass, Pause, VolumeX, WifiOff } from 'lucide-react'
 import type { ReactElement, ReactNode } from 'react'
 import type { RoomSnapshot } from '../../shared/protocol/room-state'
 import { useSessionState, useStage } from '../useStage'
 import { Chip } from './Chip'
 import { Frame } from './Frame'
 import { Message } from './Message'
+import { PauseLabel } from './PauseLabel'
 
 interface RoomFrameProps {
   snapshot: RoomSnapshot
@@ -19,10 +20,16 @@ export function RoomFrame({ snapshot, ...frameProps }: RoomFrameProps): ReactEle
   const { isOnline, displayId } = useSessionState()
   const { room, entries } = snapshot
   const pendingCount = entries.filter(entry => entry.status === 'pending').length
+  const isPaused = room.playback === 'paused'
 
   const status = isOnline ? (
     <>
-      {pendingCount > 0 && (
+      {isPaused && (
+        <Chip icon={Pause} tone="accent">
+          <PauseLabel snapshot={snapshot} />
+        </Chip>
+      )}
+      {!isPaused && pendingCount > 0 && (
         <Chip icon={Hourglass} tone="warning">
           <Message template={messages.room.pendingCount} values={{ count: pendingCount }} />
         </Chip>

@@ -6,7 +6,7 @@ import { Chip } from './Chip'
 
 /** Invites the gesture that a browser requires before it plays sound. WebViews and Cast need none. */
 export function SoundPrompt(): ReactElement | null {
-  const { kind, messages, remote } = useStage()
+  const { kind, isEmbedded, messages, remote } = useStage()
   const hasUserActivation = useStore(remote.store, state => state.hasUserActivation)
   if (kind !== 'browser') return null
   return hasUserActivation ? (
@@ -15,7 +15,7 @@ export function SoundPrompt(): ReactElement | null {
     </Chip>
   ) : (
     <Chip icon={Volume2} tone="accent">
-      {messages.sound.invitation}
+      {isEmbedded ? messages.sound.windowInvitation : messages.sound.invitation}
     </Chip>
   )
 }

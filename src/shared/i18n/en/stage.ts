@@ -5,16 +5,16 @@ export const stage = {
     connectingHint: 'This screen carries on by itself as soon as it reaches Songround.',
     embeddedHint: 'This screen is joining your room. There is nothing to scan.',
     reconnecting: 'Reconnecting…',
-    reconnectingHint: 'The queue is safe. The night goes on as soon as the connection is back.',
+    reconnectingHint: 'The queue is safe. The night goes on once this screen is back.',
     disconnected: 'This screen is disconnected',
     disconnectedHint: 'To play here again, add it from Screens in your room.',
-    replaced: 'Songround is open in another tab',
-    replacedHint: 'The newer tab has taken over. You can close this one.',
+    replaced: 'Playing in another tab',
+    replacedHint: 'A newer Songround tab has taken over. You can close this one.',
     playHere: 'Play here instead'
   },
   pair: {
     title: 'Bring the party to this screen',
-    openStep: 'Open Songround on your phone and create a room',
+    openStep: 'Create a room in Songround on your phone',
     scanStep: 'Scan the QR code, or type its code at {{address}}',
     confirmStep: 'Tap {{button}}',
     confirmButton: 'Connect TV',
@@ -23,6 +23,7 @@ export const stage = {
   },
   sound: {
     invitation: 'Press OK or click once now, so that songs start with sound',
+    windowInvitation: 'Drag this window to the TV or projector, then click it for full screen',
     ready: 'Sound is ready',
     blocked: 'Press OK on the remote',
     blockedHint: 'This screen needs one press before it can play sound. No remote? Tap the video.'
@@ -32,7 +33,7 @@ export const stage = {
     qrLabel: 'QR code to join the room',
     codeLabel: 'Room code',
     locked: 'Room locked',
-    password: 'Ask the host for the password'
+    password: 'The host has the password'
   },
   room: {
     secondary: 'Sound is on another screen',
@@ -105,12 +106,12 @@ export const stage = {
     minutes: '{{minutes}} min',
     hoursAndMinutes: '{{hours}} h {{minutes}} min',
     topSinger: 'Top singer',
-    topSong: 'Top-scoring song',
+    topSong: 'Top-scoring song, sung by {{name}}',
     pairAgain: 'Start another night'
   },
   disconnect: {
     title: 'Disconnect this TV?',
-    hint: 'The room and its queue stay open.',
+    hint: 'The room stays open, and everyone keeps their songs.',
     offlineHint: 'This screen is offline. It can disconnect once the connection is back.',
     exitHint: 'Press Back again to leave Songround.',
     stay: 'Stay connected',

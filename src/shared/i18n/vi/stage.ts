@@ -6,16 +6,16 @@ export const stage: typeof english = {
     connectingHint: 'Màn hình này sẽ tự tiếp tục ngay khi kết nối được với Songround.',
     embeddedHint: 'Màn hình này đang vào phòng của bạn. Không cần quét mã.',
     reconnecting: 'Đang kết nối lại…',
-    reconnectingHint: 'Hàng chờ vẫn còn nguyên. Buổi hát sẽ tiếp tục ngay khi có mạng trở lại.',
+    reconnectingHint: 'Hàng chờ vẫn còn nguyên. Buổi hát sẽ tiếp tục khi có mạng.',
     disconnected: 'Màn hình này đã ngắt kết nối',
     disconnectedHint: 'Để phát lại ở đây, hãy thêm nó từ mục Màn hình trong phòng của bạn.',
-    replaced: 'Songround đang mở ở thẻ khác',
-    replacedHint: 'Thẻ mới hơn đang phát. Bạn có thể đóng thẻ này.',
+    replaced: 'Đang phát ở thẻ khác',
+    replacedHint: 'Một thẻ Songround mới hơn đang mở. Bạn có thể đóng thẻ này.',
     playHere: 'Phát ở đây'
   },
   pair: {
-    title: 'Đưa cuộc vui lên màn hình này',
-    openStep: 'Mở Songround trên điện thoại và tạo phòng',
+    title: 'Cùng hát trên màn\u00a0hình\u00a0này',
+    openStep: 'Tạo phòng Songround trên điện thoại',
     scanStep: 'Quét mã QR, hoặc nhập mã tại {{address}}',
     confirmStep: 'Chạm {{button}}',
     confirmButton: 'Kết nối TV',
@@ -24,6 +24,7 @@ export const stage: typeof english = {
   },
   sound: {
     invitation: 'Hãy bấm OK hoặc nhấp chuột một lần để bài hát phát có tiếng',
+    windowInvitation: 'Kéo cửa sổ này sang TV hoặc máy chiếu, rồi nhấp để mở toàn màn hình',
     ready: 'Âm thanh đã sẵn sàng',
     blocked: 'Bấm OK trên điều khiển',
     blockedHint:
@@ -34,7 +35,7 @@ export const stage: typeof english = {
     qrLabel: 'Mã QR để vào phòng',
     codeLabel: 'Mã phòng',
     locked: 'Phòng đã khóa',
-    password: 'Hỏi chủ phòng để lấy mật khẩu'
+    password: 'Hỏi chủ phòng mật khẩu'
   },
   room: {
     secondary: 'Tiếng phát ở màn hình khác',
@@ -107,7 +108,7 @@ export const stage: typeof english = {
     minutes: '{{minutes}} phút',
     hoursAndMinutes: '{{hours}} giờ {{minutes}} phút',
     topSinger: 'Hát nhiều nhất',
-    topSong: 'Bài điểm cao nhất',
+    topSong: 'Bài điểm cao nhất, do {{name}} hát',
     pairAgain: 'Bắt đầu buổi mới'
   },
   disconnect: {
