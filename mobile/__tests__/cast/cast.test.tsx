@@ -14,6 +14,7 @@ import {
 } from '../support/fake-cast-sdk'
 
 const CAST_SERVICES = { castAppId: TEST_CAST_APP_ID }
+const CAST_ROW_NAME = /^Cast(?! or mirror)/
 
 let host
 let receiver
@@ -25,7 +26,7 @@ beforeEach(async () => {
 
 async function openCastRow() {
   await openScreensSheet(host, CAST_SERVICES)
-  await screen.findByRole('button', { name: /^Cast(ing to| Chromecast| No device)/ })
+  await screen.findByRole('button', { name: CAST_ROW_NAME })
 }
 
 async function startCasting() {
@@ -60,7 +61,7 @@ test("a device chosen through the Room header's button continues the song as the
 test("the sheet's Cast row opens the SDK's dialog", async () => {
   await openCastRow()
 
-  await pressButton(/^Cast Chromecast/)
+  await pressButton(CAST_ROW_NAME)
 
   await waitFor(() => expect(NativeModules.RNGCCastContext.showCastDialog).toHaveBeenCalled())
 })
@@ -86,7 +87,7 @@ test('local-network permission denied: it leads to Settings', async () => {
   castSdk.castState = 'noDevicesAvailable'
   await openCastRow()
 
-  await pressButton(/^Cast Chromecast/)
+  await pressButton(CAST_ROW_NAME)
   await screen.findByText(/needs Local Network access/)
   await pressButton('Open Settings')
 

@@ -17,7 +17,6 @@ beforeAll(() => {
   jest.spyOn(Platform, 'isTV', 'get').mockReturnValue(true)
   jest.spyOn(BackHandler, 'exitApp')
 })
-afterEach(() => jest.useRealTimers())
 
 async function launchStage() {
   const stage = new FakeEmbeddedDisplay(server, { kind: 'android-tv' })
@@ -97,13 +96,15 @@ test.each(['onError', 'onHttpError'])(
 test('retries by itself', async () => {
   await launchApp()
   const { onError } = (await findWebView()).props
+  const failedInstance = getWebViewInstance()
+
+  // Nothing is awaited under fake timers, which would stall the app's requests.
   jest.useFakeTimers()
   act(() => onError())
-  expect(screen.getByText('Songround cannot be reached')).toBeOnTheScreen()
-
   act(() => jest.advanceTimersByTime(RETRY_DELAY_MS))
+  jest.useRealTimers()
 
-  expect(screen.getByTestId('web-view')).toBeOnTheScreen()
+  expect(getWebViewInstance()).not.toBe(failedInstance)
 })
 
 test('replaces the WebView when its process terminates', async () => {

@@ -42,9 +42,10 @@ export async function reconcileEndedSession(
   hasError: boolean
 ): Promise<string | null> {
   const { store } = connection
+  // A host who is offline too has lost the network, and has not stopped casting.
   await waitForState(
     store,
-    ({ snapshot }) => !findDisplay(snapshot, displayId)?.connected,
+    ({ snapshot, isOnline }) => !isOnline || !findDisplay(snapshot, displayId)?.connected,
     RECEIVER_CLOSE_TIMEOUT_MS
   )
   const display = findDisplay(store.getState().snapshot, displayId)

@@ -72,10 +72,23 @@ export function DisplayItem({ row, screens }: { row: DisplayRow; screens: Screen
 }
 
 const styles = StyleSheet.create({
-  item: { gap: spacing.md, padding: spacing.md },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: spacing.xs },
+  item: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    padding: spacing.md
+  },
+  summary: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md
+  },
+  text: { flexShrink: 1, gap: spacing.xs },
   details: { flexWrap: 'wrap', rowGap: spacing.xs },
-  buttons: { flexWrap: 'wrap' },
-  button: { flexGrow: 1, maxWidth: '100%' }
+  buttons: { maxWidth: '100%', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  button: { maxWidth: '100%', paddingHorizontal: spacing.md }
 })
