@@ -1,3 +1,4 @@
+import { omitBy } from 'es-toolkit'
 import { Router, type Request } from 'express'
 import type * as z from 'zod/mini'
 import { createRefusal } from '../../shared/protocol/errors'
@@ -12,6 +13,11 @@ export interface RouteRequest<Definition extends Route> {
     ? AuthenticatedSession | null
     : AuthenticatedSession
   ipAddress: string
+}
+
+/** An empty query parameter, such as `genre` in `?q=love&genre=`, counts as omitted. */
+function getQueryFields(request: Request): object {
+  return omitBy(request.query, value => value === '')
 }
 
 /** Serves the routes of `src/shared/protocol`: authenticates, validates, then calls the handler. */
@@ -29,7 +35,7 @@ export class ApiRouter {
   ): void {
     this.expressRouter[route.method](route.path, async (request, response) => {
       const session = await this.authenticateRequest(request, route.access)
-      const fields: object = route.method === 'get' ? request.query : request.body
+      const fields: object = route.method === 'get' ? getQueryFields(request) : request.body
       const input = parseInput(route.input, { ...fields, ...request.params })
       const routeRequest = {
         input,

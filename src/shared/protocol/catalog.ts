@@ -39,7 +39,7 @@ export const catalogRoutes = {
     access: 'session',
     input: z.object({
       q: z.optional(searchQuerySchema),
-      genre: z.optional(z.enum(GENRES)),
+      genre: z.optional(z.pipe(z.string().check(z.toLowerCase()), z.enum(GENRES))),
       cursor: z.optional(z.string())
     }),
     output: videoPageSchema

@@ -44,6 +44,23 @@ describe('link association files', () => {
   })
 })
 
+describe('query parameters', () => {
+  test.each([
+    ['/api/videos?q=paper&genre=', '/api/videos?q=paper'],
+    ['/api/videos?q=&genre=pop', '/api/videos?genre=pop'],
+    ['/api/videos?genre=K-pop', '/api/videos?genre=k-pop'],
+    ['/api/public-playlists?q=&cursor=', '/api/public-playlists']
+  ])('%s has the response of %s', async (path, canonicalPath) => {
+    const { token } = await server.fetchJson('POST', '/api/sessions/guest', {
+      body: { displayName: 'An' }
+    })
+    expect(await server.sendRequest('GET', path, { token })).toMatchObject({
+      status: 200,
+      body: await server.fetchJson('GET', canonicalPath, { token })
+    })
+  })
+})
+
 describe('malformed requests', () => {
   test('a body over 64 kB is refused with the limit', async () => {
     const response = await server.sendRequest('POST', '/api/sessions/guest', {
