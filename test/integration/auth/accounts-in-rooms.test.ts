@@ -74,6 +74,20 @@ describe('a guest who signs in', () => {
     expect(room.id).toBe(host.roomId)
   })
 
+  test.each([
+    ['a removal', () => removeMember(guest)],
+    ['the end of the night', () => host.runCommand('room:end')]
+  ])('changes no name in the room after %s', async (_description, runCommand) => {
+    await signInByEmail(server, email)
+    await guest.addSong(videoId)
+    await server.pairDisplay(host)
+    await runCommand()
+    const { user } = await signInGuest()
+    expect(user.displayName).toBe('An')
+    expect(await listOtherMembers()).toMatchObject([{ userId: user.id, name: 'Bảo' }])
+    expect((await host.fetchSnapshot()).entries).toMatchObject([{ singerName: 'Bảo' }])
+  })
+
   test('loses the guest token and its socket', async () => {
     await signInGuest()
     await expectRefusal(fetchAccount(server, guest), 'unauthorized')

@@ -16,11 +16,13 @@ const ROLE_RANKS: Record<Role, number> = { guest: 0, moderator: 1, host: 2 }
 
 /** Makes `member` and its entries those of `user`. A `singerName` that the adder typed is kept. */
 function assignIdentity(draft: RoomDraft, member: Member, user: User): Member {
+  // A removed member must not be able to show new text to the room, and a recap keeps its names.
+  const name = member.removed || draft.room.state === 'ended' ? member.name : user.displayName
   for (const entry of draft.listUserEntries(member.userId)) {
-    const singerName = entry.singerName === member.name ? user.displayName : entry.singerName
+    const singerName = entry.singerName === member.name ? name : entry.singerName
     draft.entries.putRow({ ...entry, addedBy: user.id, singerName })
   }
-  return { ...member, userId: user.id, name: user.displayName, isAnonymous: user.isAnonymous }
+  return { ...member, userId: user.id, name, isAnonymous: user.isAnonymous }
 }
 
 function mergeMembers(account: Member, guest: Member): Member {
@@ -55,8 +57,7 @@ function recountOpenRatings(draft: RoomDraft): void {
 export const applyUserChange = defineCommand('room:update', (draft, user: User) => {
   const member = draft.members.get(user.id)
   if (!member || draft.room.state === 'ended') return
-  // A removed member must not be able to put new text in front of the room.
-  if (!member.removed) draft.members.putRow(assignIdentity(draft, member, user))
+  draft.members.putRow(assignIdentity(draft, member, user))
   if (member.role === 'host') applyHostTier(draft, hasPremium(user))
 })
 
