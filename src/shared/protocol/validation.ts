@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit'
 import * as z from 'zod/mini'
 import type { Range } from '../limits'
 import {
@@ -40,6 +41,10 @@ export function createTextSchema(lengthRange: Range, code: ErrorCode): z.ZodMini
 }
 
 function convertIssue(issue: z.core.$ZodIssue | undefined): ProtocolError {
+  // The option with the fewest issues is the one that the sender meant.
+  if (issue?.code === 'invalid_union' && issue.path.length === 0) {
+    return convertIssue(minBy(issue.errors, optionIssues => optionIssues.length)?.[0])
+  }
   if (issue?.code === 'custom' && issue.params?.protocolError) return issue.params.protocolError
   return createProtocolError('invalidRequest', { field: issue?.path.join('.') || 'payload' })
 }
