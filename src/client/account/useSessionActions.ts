@@ -1,11 +1,11 @@
 import { compact } from 'es-toolkit'
 import { accountRoutes } from '../../shared/protocol/accounts'
+import type { ControlButton } from '../action'
 import { confirmDestructiveAction } from '../confirm-action'
 import { useAsyncTask } from '../forms/useAsyncTask'
 import { useTranslate } from '../i18n/useTranslate'
 import { useUser } from '../session/useUser'
 import { useClient } from '../useClient'
-import type { ControlButton } from '../action'
 
 export interface SessionActions {
   /** Null for a guest, who could not sign in to the same session again. */

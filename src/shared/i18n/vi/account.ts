@@ -11,7 +11,7 @@ export const account: typeof english = {
   language: 'Ngôn ngữ',
   deviceLanguage: 'Theo thiết bị',
   about: 'Thông tin',
-  privacy: 'Chính sách quyền riêng tư',
+  privacy: 'Quyền riêng tư',
   terms: 'Điều khoản sử dụng',
   signOut: 'Đăng xuất',
   signedOut: 'Đã đăng xuất',

@@ -29,3 +29,17 @@
     display: none;
   }
 }
+
+.card > a:is(:hover, :active) {
+  background: none;
+}
+
+.card:has(> a:active) {
+  background: var(--color-card-border);
+}
+
+@media (hover: hover) {
+  .card:has(> a:hover) {
+    background: var(--color-card-border);
+  }
+}
