@@ -13,6 +13,7 @@ interface AttemptOptions {
   attemptId: string
   videoId: string
   player: Player
+  isOnline(): boolean
   onStatusChange(): void
   /** The video was paused or resumed inside the player. It is undone unless `shouldPlay` has followed when this resolves. */
   onExternalCommand(action: 'play' | 'pause'): Promise<unknown>
@@ -90,14 +91,15 @@ export class PlaybackAttempt {
   }
 
   private handleFailure(failure: PlayerFailure): void {
-    const { player } = this.options
+    const { player, isOnline } = this.options
     if (failure.errorCode === HTML5_ERROR_CODE && !this.hasRetried) {
       this.hasRetried = true
       return this.openVideo(player.getPositionSec())
     }
     // A stalled video must not resume behind the failure message.
     player.pauseVideo()
-    this.failure = failure
+    // An error without a network says nothing about the video, so it must not skip the entry.
+    this.failure = isOnline() ? failure : { errorCause: 'network' }
     this.setStatus('failed')
   }
 

@@ -1,6 +1,7 @@
 import { Store } from '../../client/store'
 import { POSITION_REPORT_INTERVAL_MS } from '../../shared/limits'
 import type { RequestPayload } from '../../shared/protocol/events'
+import type { Room } from '../../shared/protocol/room-state'
 import { DriftCorrector, MAX_DRIFT_SEC } from './drift-corrector'
 import { PlaybackAttempt, type AttemptStatus } from './playback-attempt'
 import { getPrimaryPositionSec, type PlaybackTarget } from './playback-target'
@@ -18,6 +19,7 @@ const REPORT_STATES: Partial<Record<AttemptStatus, PlaybackReport['state']>> = {
 }
 
 export interface PlaybackServer {
+  isOnline(): boolean
   getServerTime(): number
   sendReport(report: PlaybackReport): void
   sendCommand(action: 'play' | 'pause'): Promise<unknown>
@@ -50,7 +52,7 @@ export class PlaybackController {
     if (!previous || this.attempt?.attemptId !== target.attemptId) return this.startAttempt(target)
 
     this.attempt.setShouldPlay(target.shouldPlay)
-    if (isPrimary && !previous.isPrimary) this.handlePromotion(target, this.attempt)
+    if (isPrimary && !previous.isPrimary) this.handlePromotion(previous.room, this.attempt)
     else if (room.playback === 'playing' && previous.room.playback === 'paused') this.sendReport()
   }
 
@@ -87,6 +89,7 @@ export class PlaybackController {
       attemptId,
       videoId,
       player: this.player,
+      isOnline: () => this.server.isOnline(),
       onStatusChange: () => this.publishStatus(),
       onExternalCommand: async action => this.target?.isPrimary && this.server.sendCommand(action)
     })
@@ -107,15 +110,16 @@ export class PlaybackController {
     this.sendReport()
   }
 
-  private handlePromotion(target: PlaybackTarget, attempt: PlaybackAttempt): void {
+  /** Continues from the former primary's position, or from its own if those reports are stale. */
+  private handlePromotion(previousRoom: Room, attempt: PlaybackAttempt): void {
     // A failure from this display's time as a secondary must not skip the song.
-    if (attempt.status === 'failed') return this.startAttempt(target)
+    if (attempt.status === 'failed') return this.reloadVideo()
     // A browser pauses a video that is unmuted without user activation; `playVideo` reveals that.
     attempt.sendPlayerCommand()
 
     const positionSec = this.player.getPositionSec()
     const expectedSec =
-      getPrimaryPositionSec(target.room, this.server.getServerTime()) ?? positionSec
+      getPrimaryPositionSec(previousRoom, this.server.getServerTime()) ?? positionSec
     if (Math.abs(expectedSec - positionSec) > MAX_DRIFT_SEC) attempt.seekTo(expectedSec)
     else this.sendReport()
   }

@@ -48,6 +48,10 @@ export class DisplaySession implements PlaybackServer {
     }
   }
 
+  isOnline(): boolean {
+    return this.store.getState().isOnline
+  }
+
   getServerTime(): number {
     return this.connection?.serverClock.getTime() ?? Date.now()
   }

@@ -9,6 +9,8 @@ import { openDisplayPage, type DisplayPage } from './display-page'
 export { expect }
 export const [FIRST_VIDEO, SECOND_VIDEO, THIRD_VIDEO] = FAKE_VIDEOS
 export const QUEUE_EMPTY_TEXT = 'Queue empty – add songs from your phone'
+/** Stays below the server's rate limit for one token. */
+const POLL_OPTIONS = { intervals: [20, 50, 100] }
 
 interface DisplayOptions {
   path?: string
@@ -57,7 +59,7 @@ export const test = base.extend<DisplayFixtures>({
 /** Waits until the room, as the phones see it, has `expectedFields`. */
 export async function waitForRoom(user: UserDriver, expectedFields: Partial<Room>) {
   await expect
-    .poll(async () => (await user.fetchSnapshot()).room, { intervals: [20] })
+    .poll(async () => (await user.fetchSnapshot()).room, POLL_OPTIONS)
     .toMatchObject(expectedFields)
 }
 
@@ -65,7 +67,7 @@ export async function waitForRoom(user: UserDriver, expectedFields: Partial<Room
 export async function fastForward(tv: DisplayPage, user: UserDriver, positionSec: number) {
   await tv.player.sendCommand({ type: 'seek', positionSec })
   await expect
-    .poll(async () => (await user.fetchSnapshot()).room.positionSec, { intervals: [20] })
+    .poll(async () => (await user.fetchSnapshot()).room.positionSec, POLL_OPTIONS)
     .toBeGreaterThanOrEqual(positionSec)
 }
 

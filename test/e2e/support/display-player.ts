@@ -8,7 +8,7 @@ import {
 
 /** Inspects and steers the fake IFrame player on a display's page. */
 export class PlayerDriver {
-  constructor(private readonly page: Page) {}
+  constructor(private readonly page: Pick<Page, 'evaluate'>) {}
 
   /** Null until the player is ready. */
   readInfo(): Promise<PlayerInfo | null> {
