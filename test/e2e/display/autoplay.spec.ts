@@ -2,13 +2,7 @@ import { PHASE_DURATIONS_MS } from '../../../src/shared/limits'
 import { getChromiumLaunchOptions } from '../../support/chromium'
 import type { UserDriver } from '../../support/socket-driver'
 import { createDevtoolsEvaluator } from '../support/display-devtools'
-import {
-  expect,
-  FIRST_VIDEO,
-  listEntryStatuses,
-  test,
-  waitForRoom
-} from '../support/display-fixtures'
+import { expect, FIRST_VIDEO, listEntryStatuses, test, waitForRoom } from './fixtures'
 import type { DisplayPage } from '../support/display-page'
 import { PlayerDriver } from '../support/display-player'
 import { PLAYER_STATES } from '../../../dev/player/messages'

@@ -4,7 +4,7 @@ import { HOUR_MS } from '../../../src/shared/limits'
 import { CAST_NAMESPACE } from '../../../src/shared/protocol/embedded-display'
 import { FakeCastReceiver } from '../../fakes/cast-receiver'
 import type { UserDriver } from '../../support/socket-driver'
-import { expect, FIRST_VIDEO, QUEUE_EMPTY_TEXT, test as base } from '../support/display-fixtures'
+import { expect, FIRST_VIDEO, QUEUE_EMPTY_TEXT, test as base } from './fixtures'
 
 const test = base.extend<{ receiver: FakeCastReceiver }>({
   receiver: async ({ context, server }, use) => {

@@ -1,12 +1,6 @@
 import type { BrowserContext, Page } from '@playwright/test'
 import type { DisplayMessage, EmbedderMessage } from '../../../src/shared/protocol/embedded-display'
-import {
-  expect,
-  QUEUE_EMPTY_TEXT,
-  FIRST_VIDEO,
-  test,
-  waitForRoom
-} from '../support/display-fixtures'
+import { expect, QUEUE_EMPTY_TEXT, FIRST_VIDEO, test, waitForRoom } from './fixtures'
 import { DisplayPage } from '../support/display-page'
 
 /** Installs the page side of react-native-webview's bridge and returns what the page posts to it. */

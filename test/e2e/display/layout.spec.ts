@@ -3,7 +3,7 @@ import axe from 'axe-core'
 import { maxBy } from 'es-toolkit'
 import { FAKE_VIDEOS } from '../../../dev/catalog/fake-videos'
 import { PHASE_DURATIONS_MS } from '../../../src/shared/limits'
-import { expect, QUEUE_EMPTY_TEXT, test } from '../support/display-fixtures'
+import { expect, QUEUE_EMPTY_TEXT, test } from './fixtures'
 
 const VIEWPORTS = [
   { width: 1280, height: 720 },

@@ -1,11 +1,5 @@
 import { createDevtoolsEvaluator } from '../support/display-devtools'
-import {
-  expect,
-  FIRST_VIDEO,
-  listEntryStatuses,
-  QUEUE_EMPTY_TEXT,
-  test
-} from '../support/display-fixtures'
+import { expect, FIRST_VIDEO, listEntryStatuses, QUEUE_EMPTY_TEXT, test } from './fixtures'
 import { deleteApis, listNewerApis } from '../support/display-legacy-apis'
 import { PlayerDriver } from '../support/display-player'
 import { PHASE_DURATIONS_MS } from '../../../src/shared/limits'

@@ -1,6 +1,6 @@
 import { PAIR_CODE_LIFETIME_MS } from '../../../src/shared/limits'
 import { findPairLinkCode } from '../../../src/shared/links'
-import { expect, FIRST_VIDEO, QUEUE_EMPTY_TEXT, test } from '../support/display-fixtures'
+import { expect, FIRST_VIDEO, QUEUE_EMPTY_TEXT, test } from './fixtures'
 import { PLAYER_STATES } from '../../../dev/player/messages'
 
 const PAIR_HEADING = 'Bring the party to this screen'

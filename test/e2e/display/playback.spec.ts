@@ -8,7 +8,7 @@ import {
   SECOND_VIDEO,
   test,
   waitForRoom
-} from '../support/display-fixtures'
+} from './fixtures'
 
 test('announces, cues and plays each song with one player', async ({
   openPlayingDisplay,

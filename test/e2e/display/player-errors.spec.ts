@@ -9,7 +9,7 @@ import {
   SECOND_VIDEO,
   test,
   waitForRoom
-} from '../support/display-fixtures'
+} from './fixtures'
 
 test('errors 2, 100, 101 and 150 each skip the entry and show "Video unavailable"', async ({
   openPairedDisplay,

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test'
-import { expect, QUEUE_EMPTY_TEXT, test, waitForRoom } from '../support/display-fixtures'
+import { expect, QUEUE_EMPTY_TEXT, test, waitForRoom } from './fixtures'
 
 const KEY_CODES = { webOsPause: 19, webOsPlay: 415, tizenPlayPause: 10252, tizenBack: 10009 }
 

@@ -1,6 +1,6 @@
 import { RECAP_DURATION_MS } from '../../../src/display/session/display-session'
 import { PHASE_DURATIONS_MS } from '../../../src/shared/limits'
-import { expect, FIRST_VIDEO, QUEUE_EMPTY_TEXT, test } from '../support/display-fixtures'
+import { expect, FIRST_VIDEO, QUEUE_EMPTY_TEXT, test } from './fixtures'
 
 test('Queue empty shows the join code, the members and the pending count', async ({
   openPairedDisplay,

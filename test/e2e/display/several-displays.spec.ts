@@ -1,13 +1,13 @@
 import { MAX_DRIFT_SEC } from '../../../src/display/playback/drift-corrector'
 import { MINUTE_MS, PRIMARY_FAILOVER_TIMEOUT_MS } from '../../../src/shared/limits'
 import {
-  expect,
+  expect as baseExpect,
   fastForward,
   FIRST_VIDEO,
   listEntryStatuses,
   SECOND_VIDEO,
   test as base
-} from '../support/display-fixtures'
+} from './fixtures'
 import { interceptSockets } from '../support/display-network'
 import type { DisplayPage } from '../support/display-page'
 
@@ -19,6 +19,9 @@ interface Displays {
   projector: DisplayPage
   tvNetwork: Awaited<ReturnType<typeof interceptSockets>>
 }
+
+/** A secondary seeks at most once in 5 seconds, and a slow machine needs several seeks. */
+const expect = baseExpect.configure({ timeout: 30_000 })
 
 function shiftClock(offsetMs: number) {
   const getSystemTime = Date.now

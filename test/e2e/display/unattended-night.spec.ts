@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit'
 import { PHASE_DURATIONS_MS } from '../../../src/shared/limits'
 import { isFinishedEntry } from '../../../src/shared/room/entries'
-import { expect, QUEUE_EMPTY_TEXT, test } from '../support/display-fixtures'
+import { expect, QUEUE_EMPTY_TEXT, test } from './fixtures'
 import { interceptSockets } from '../support/display-network'
 
 const SONG_COUNT = 100
@@ -59,12 +59,10 @@ test('100 songs with reloads, disconnects and player errors finish once each, in
   await expect(heading).toHaveText(QUEUE_EMPTY_TEXT)
   const listFinishedEntries = () =>
     host.updates.flatMap(update => update.entries ?? []).filter(isFinishedEntry)
-  await expect
-    .poll(listFinishedEntries)
-    .toMatchObject(
-      songs.map(({ videoId, fault }) => ({
-        videoId,
-        status: fault === 'error150' ? 'skipped' : 'played'
-      }))
-    )
+  await expect.poll(listFinishedEntries).toMatchObject(
+    songs.map(({ videoId, fault }) => ({
+      videoId,
+      status: fault === 'error150' ? 'skipped' : 'played'
+    }))
+  )
 })

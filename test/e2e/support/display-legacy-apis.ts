@@ -29,10 +29,10 @@ export function listNewerApis() {
 export function deleteApis(apiPaths: string[][]) {
   if (window !== window.top) return
   for (const [name, member] of apiPaths) {
-    const owner = window[name]
+    const owner = Object(window[name])
     if (!member) Reflect.deleteProperty(window, name)
     else if (name === 'Window') Reflect.deleteProperty(window, member)
-    else if (owner) {
+    else {
       Reflect.deleteProperty(owner, member.replace(/_static$/, ''))
       const key = member.startsWith('@@') ? Symbol[member.slice(2)] : member
       Reflect.deleteProperty(owner.prototype ?? {}, key)
