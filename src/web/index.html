@@ -15,14 +15,14 @@
       as="font"
       type="font/woff2"
       crossorigin
-      href="../../node_modules/@fontsource/bricolage-grotesque/files/bricolage-grotesque-latin-400-normal.woff2"
+      href="./styles/fonts/BricolageGrotesque-Regular.woff2"
     />
     <link
       rel="preload"
       as="font"
       type="font/woff2"
       crossorigin
-      href="../../node_modules/@fontsource/bricolage-grotesque/files/bricolage-grotesque-latin-800-normal.woff2"
+      href="./styles/fonts/BricolageGrotesque-ExtraBold.woff2"
     />
     <script type="module" src="./main.tsx"></script>
   </head>

@@ -12,7 +12,7 @@
   html {
     background: var(--color-background);
     color: var(--color-text);
-    font-family: var(--font-regular), system-ui, sans-serif;
+    font-family: var(--font-regular), 'Bricolage Grotesque Extended', system-ui, sans-serif;
     line-height: 1.35;
     scrollbar-color: var(--color-card-border-top) transparent;
     -webkit-text-size-adjust: 100%;

@@ -23,7 +23,7 @@ export function Banner({
       <p role="status" className={styles.message}>
         {message}
       </p>
-      {children}
+      <div className={styles.buttons}>{children}</div>
     </div>
   )
 }

@@ -6,8 +6,8 @@ interface ProgressBarProps {
   label: string
   /** From 0 to 1. */
   fraction: number
-  startLabel?: string
-  endLabel: string
+  startLabel?: ReactNode
+  endLabel: ReactNode
 }
 
 export function ProgressBar({
@@ -17,7 +17,7 @@ export function ProgressBar({
   endLabel
 }: ProgressBarProps): ReactNode {
   return (
-    <div className={`mono ${styles.row}`}>
+    <div className={styles.row}>
       {startLabel}
       <span
         role="meter"

@@ -15,7 +15,7 @@
   display: grid;
   flex: none;
   place-items: center;
-  width: clamp(56px, 19vw, 88px);
+  width: clamp(56px, 21%, 96px);
   aspect-ratio: 16 / 9;
   overflow: hidden;
   border-radius: var(--space-sm);

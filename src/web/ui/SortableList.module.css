@@ -7,8 +7,8 @@
   align-self: stretch;
   width: var(--size-touch-target);
   min-height: var(--size-touch-target);
-  margin-inline: calc(-1 * var(--space-sm)) calc(-1 * var(--space-xl));
-  padding-inline-start: 3px;
+  margin-inline: calc(-1 * var(--space-md)) calc(-1 * var(--space-lg));
+  padding-inline-start: 6px;
   border-radius: var(--radius-sm);
   color: var(--color-text-secondary);
   cursor: grab;

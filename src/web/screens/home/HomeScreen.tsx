@@ -1,4 +1,4 @@
-import { CircleUserRound, ListMusic, LogIn, Plus } from 'lucide-react'
+import { CircleUserRound, ListMusic, LogIn, Mail, Plus } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { useHome } from '../../../client/home/useHome'
 import { useTranslate } from '../../../client/i18n/useTranslate'
@@ -21,11 +21,6 @@ export function HomeScreen(): ReactNode {
     <HeaderBar>
       <Mark size={44} />
       <strong className={`truncate ${styles.brand}`}>{translate('common.appName')}</strong>
-      {!home.isSignedIn && (
-        <ButtonLink variant="text" isCompact href="/sign-in">
-          {translate('common.signIn.title')}
-        </ButtonLink>
-      )}
       <IconLink
         icon={CircleUserRound}
         variant="filled"
@@ -51,6 +46,9 @@ export function HomeScreen(): ReactNode {
       </div>
       <SettingsCard>
         <LinkRow icon={ListMusic} label={translate('common.home.playlists')} href="/playlists" />
+        {!home.isSignedIn && (
+          <LinkRow icon={Mail} label={translate('common.signIn.title')} href="/sign-in" />
+        )}
       </SettingsCard>
       <LoadBoundary state={home}>
         <RecentRooms rows={home.recentRooms} />

@@ -23,3 +23,14 @@
   border-radius: var(--radius-capsule);
   background: var(--color-control-border);
 }
+
+@media (max-height: 620px) {
+  .tv {
+    margin-bottom: var(--space-sm);
+    aspect-ratio: 4;
+  }
+
+  .tv img {
+    display: none;
+  }
+}

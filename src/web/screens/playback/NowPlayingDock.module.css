@@ -70,3 +70,11 @@
     padding-block: var(--space-sm);
   }
 }
+
+/* A short phone needs this height for search results; the other tabs keep the controls. */
+@media (max-width: 699px) and (max-height: 700px) {
+  main:has([role='search']) .content,
+  main:has([role='search']) .dock:not(:has(.nextSinger)) {
+    display: none;
+  }
+}

@@ -18,8 +18,8 @@ function SongProgress(): ReactNode {
     <ProgressBar
       label={translate('room.playback.progress')}
       fraction={fraction}
-      startLabel={elapsedLabel}
-      endLabel={durationLabel}
+      startLabel={<span className="mono">{elapsedLabel}</span>}
+      endLabel={<span className="mono">{durationLabel}</span>}
     />
   )
 }

@@ -26,7 +26,8 @@
   display: flex;
   flex: 1;
   gap: var(--space-gutter);
-  min-height: 0;
+  /* Long notices make the page scroll instead of collapsing the lists. */
+  min-height: 60dvh;
 }
 
 /* The padding keeps focus outlines inside the clipped area. */

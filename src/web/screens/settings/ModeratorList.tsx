@@ -1,7 +1,8 @@
+import { ShieldOff } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { useTranslate } from '../../../client/i18n/useTranslate'
 import type { HostSettings } from '../../../client/settings/useHostSettings'
-import { Button } from '../../ui/Button'
+import { IconButton } from '../../ui/IconButton'
 import { SettingsCard, SettingsRow } from '../../ui/SettingsCard'
 
 export function ModeratorList({ settings }: { settings: HostSettings }): ReactNode {
@@ -12,13 +13,12 @@ export function ModeratorList({ settings }: { settings: HostSettings }): ReactNo
     <SettingsCard>
       {moderatorRows.map(({ id, name }) => (
         <SettingsRow key={id} label={name}>
-          <Button
-            isCompact
-            aria-label={`${demoteLabel}: ${name}`}
+          <IconButton
+            icon={ShieldOff}
+            variant="filled"
+            label={`${demoteLabel}: ${name}`}
             onClick={() => runMemberAction(id, 'demote')}
-          >
-            {demoteLabel}
-          </Button>
+          />
         </SettingsRow>
       ))}
       {moderatorRows.length === 0 && (
