@@ -74,6 +74,7 @@ export async function createClient(platform: ClientPlatform): Promise<Client> {
       unsubscribeFromForeground()
       unsubscribeFromNetwork()
       connection.close()
+      client.queueAdder.close()
       client.queryClient.clear()
     }
   }

@@ -17,6 +17,7 @@ export class QueueAdder {
   /** By video id or playlist id. */
   readonly store = new Store<Record<string, AddState>>({})
   private readonly failedRequests = new Map<string, { requestId: string; failedAt: number }>()
+  private readonly resetTimers = new Map<string, ReturnType<typeof setTimeout>>()
 
   constructor(private readonly connection: RoomConnection) {}
 
@@ -44,8 +45,13 @@ export class QueueAdder {
       this.failedRequests.set(sourceId, { requestId, failedAt: Date.now() })
       throw new RefusalError(result.error)
     }
-    setTimeout(() => this.store.updateState({ [sourceId]: 'idle' }), ADDED_STATE_DURATION_MS)
+    const resetState = (): void => this.store.updateState({ [sourceId]: 'idle' })
+    this.resetTimers.set(sourceId, setTimeout(resetState, ADDED_STATE_DURATION_MS))
     return result.data
+  }
+
+  close(): void {
+    this.resetTimers.forEach(timer => clearTimeout(timer))
   }
 
   private takeRequestId(sourceId: string): string {
