@@ -102,6 +102,12 @@ describe('order', () => {
     await waitForStoredOrder(guest, [SONG_C, SONG_A, SONG_B])
   })
 
+  test('a move under rotation says that rotation still decides', async () => {
+    await launchWithSongs({ rotation: true })
+    await selectRowOption(SONG_A.title, 'Move down')
+    expect(await screen.findByText(/Rotation still decides/)).toBeOnTheScreen()
+  })
+
   test('Move to top leads a free host to Upgrade', async () => {
     await launchWithSongs()
     await selectRowOption(SONG_C.title, 'Move to top')

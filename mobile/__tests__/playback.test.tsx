@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Vibration } from 'react-native'
 import { RoomConnection } from '../../src/client/connection/room-connection'
 import { launchInRoom, openTab, pressButton, server } from './support/app'
-import { setAppState } from './support/device'
+import { reportNetworkState, setAppState } from './support/device'
 import {
   addSongs,
   createParty,
@@ -151,6 +151,17 @@ describe('connection', () => {
     })
     await waitFor(() => expect(screen.queryByText('Reconnecting…')).toBeNull())
     for (const label of controlLabels) expect(screen.getByLabelText(label)).toBeEnabled()
+  })
+
+  test('after a network change, a member reconnects to a locked room with a new password', async () => {
+    const { host, guest } = await createParty()
+    await launchInRoom(guest)
+    await host.runCommand('room:configure', { locked: true, password: 'sing4' })
+    reportNetworkState(false)
+    expect(screen.getByText('Reconnecting…')).toBeVisible()
+    reportNetworkState(true)
+    await host.addSong(SONG_A.videoId)
+    await waitForSongs([SONG_A])
   })
 
   test('returning to the foreground resyncs the room', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { launchInRoom, openTab, pressButton, server, typeText } from './support/app'
 import {
   addSongs,
@@ -36,6 +36,25 @@ test('typing searches with "karaoke" added', async () => {
     expect.stringContaining('q=dont%20stop%20karaoke'),
     expect.anything()
   )
+})
+
+test('a slow earlier response does not replace a later one', async () => {
+  await openSearch()
+  await findRow(SONG_A.title)
+  let resolveSlowResponse
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementationOnce(() => new Promise(resolve => (resolveSlowResponse = resolve)))
+  await typeText('Search songs', 'neon')
+  await waitFor(() => expect(resolveSlowResponse).toBeDefined())
+  await typeText('Search songs', 'dont stop')
+  await waitForSongs([SONG_B])
+
+  const page = { videos: [{ ...SONG_C, thumbUrl: '' }], nextCursor: null, isApproximate: false }
+  await act(async () => resolveSlowResponse(Response.json(page)))
+  await pressButton(`Add ${SONG_B.title}`)
+  await screen.findByText('Already queued')
+  expect(screen.queryByText(SONG_C.title)).toBeNull()
 })
 
 test('a result has its duration and the attribution', async () => {

@@ -1,7 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native'
+import { DevSettings, NativeModules } from 'react-native'
 import { getGenericPassword } from 'react-native-keychain'
 import QRCode from 'react-native-qrcode-svg'
 import Share from 'react-native-share'
+import { addTestLoginMenuItems } from '../dev/test-logins'
+import { createClientPlatform } from '../src/platform/client-platform'
 import { launchApp, openTab, pressButton, pressControl, server, typeText } from './support/app'
 import { answerAlert, openLink, setDeviceLanguage } from './support/device'
 import { createParty, findRow } from './support/room'
@@ -54,6 +57,19 @@ describe('Sign-in', () => {
     await pressButton('Sign in')
     await signInByEmail('guest@example.com')
     expect(await screen.findByLabelText('Room name')).toBeVisible()
+  })
+
+  test('a test login in the Dev Menu signs in after the reload', async () => {
+    // The Jest preset's mock of this native module lacks the event methods.
+    Object.assign(NativeModules.DevSettings, { addListener: jest.fn(), removeListeners: jest.fn() })
+    const menuHandlers = new Map()
+    jest
+      .spyOn(DevSettings, 'addMenuItem')
+      .mockImplementation((title, handler) => menuHandlers.set(title, handler))
+    jest.spyOn(DevSettings, 'reload').mockImplementation(() => launchApp())
+    addTestLoginMenuItems(createClientPlatform(server.url))
+    await menuHandlers.get('Sign in as Premium host')()
+    expect(await screen.findByText('Hi, Premium host')).toBeVisible()
   })
 
   test('the app follows the language of the device', async () => {

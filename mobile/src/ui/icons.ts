@@ -20,7 +20,6 @@ export { default as ExternalLinkIcon } from 'lucide-react-native/icons/external-
 export { default as GlobeIcon } from 'lucide-react-native/icons/globe'
 export { default as GripVerticalIcon } from 'lucide-react-native/icons/grip-vertical'
 export { default as InfoIcon } from 'lucide-react-native/icons/info'
-export { default as KeyboardIcon } from 'lucide-react-native/icons/keyboard'
 export { default as ListMusicIcon } from 'lucide-react-native/icons/list-music'
 export { default as ListPlusIcon } from 'lucide-react-native/icons/list-plus'
 export { default as LockIcon } from 'lucide-react-native/icons/lock'

@@ -31,11 +31,11 @@ export function NowPlayingDock(): ReactElement | null {
       <NextSingerBanner />
       <View style={[styles.content, isShort && styles.shortContent]}>
         <View accessible>
-          <View style={styles.statusLine}>
+          <View style={commonStyles.row}>
             <Text
               variant="captionLabel"
               color={song.singerColor}
-              style={styles.statusText}
+              style={commonStyles.fill}
               {...lineProps}
             >
               {song.singerName}
@@ -75,6 +75,5 @@ const styles = StyleSheet.create({
   },
   content: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   shortContent: { paddingVertical: spacing.sm },
-  statusLine: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
-  statusText: { flexShrink: 1 }
+  statusText: { maxWidth: '65%' }
 })

@@ -10,6 +10,7 @@ import { IconButton } from '../../ui/IconButton'
 import { EllipsisIcon, UserPlusIcon } from '../../ui/icons'
 import { Text } from '../../ui/Text'
 import { colors, commonStyles, MAX_BAR_FONT_SCALE, radii, spacing } from '../../ui/theme'
+import { useLayout } from '../../ui/useLayout'
 
 const TV_STATE_COLORS: Record<TvConnectionState, string> = {
   notConnected: colors.textSecondary,
@@ -22,6 +23,8 @@ export function RoomHeader({ room }: { room: RoomScreenState }): ReactElement {
   const translate = useTranslate()
   const navigation = useNavigation()
   const tvStatus = useTvStatus()
+  // The room menu also has Invite, so a narrow header gives that space to the room's name.
+  const { isNarrow } = useLayout()
   const subtitle = (
     <View style={styles.status}>
       <View style={[styles.indicator, { backgroundColor: TV_STATE_COLORS[tvStatus.state] }]} />
@@ -33,11 +36,13 @@ export function RoomHeader({ room }: { room: RoomScreenState }): ReactElement {
   return (
     <Header title={room.roomName} subtitle={subtitle}>
       {room.isHost && <CastButton />}
-      <IconButton
-        icon={UserPlusIcon}
-        label={translate('room.invite.open')}
-        onPress={() => navigation.navigate('Invite')}
-      />
+      {!isNarrow && (
+        <IconButton
+          icon={UserPlusIcon}
+          label={translate('room.invite.open')}
+          onPress={() => navigation.navigate('Invite')}
+        />
+      )}
       <IconButton
         icon={EllipsisIcon}
         variant="filled"
