@@ -59,7 +59,7 @@ export async function createDevApp(
     logger,
     clock,
     sequelize,
-    roomStore: createMysqlRoomStore(sequelize),
+    roomStore: createMysqlRoomStore(sequelize, config.DATABASE_URL),
     videoSearch: catalog?.videoSearch ?? fakeVideoSearch,
     mailer: mailInbox,
     identityVerifier: createIdentityVerifier(config, clock),

@@ -40,6 +40,17 @@ export class InMemoryRoomStore implements RoomStore {
     })
   }
 
+  async commitIfCurrent(cachedState: RoomState, changes: RoomChanges): Promise<boolean> {
+    const outcome = await this.runTransaction(
+      cachedState.room.id,
+      cachedState,
+      async ({ state }) => ({
+        changes: state === cachedState ? changes : null
+      })
+    )
+    return outcome.changes !== null
+  }
+
   runTransaction<Outcome extends { changes: RoomChanges | null }>(
     roomId: string,
     cachedState: RoomState | undefined,
@@ -94,6 +105,8 @@ export class InMemoryRoomStore implements RoomStore {
       return isDue ? { id: room.id, hostLastSeen } : []
     })
   }
+
+  async close(): Promise<void> {}
 
   private requireState(roomId: string): RoomState {
     const record = this.records.get(roomId)

@@ -123,7 +123,7 @@ export async function createApp(dependencies: AppDependencies): Promise<App> {
       await context.scheduler.stop()
       await rooms.close()
       if (context.redis) closeRedis(context.redis)
-      await sequelize.close()
+      await Promise.all([roomStore.close(), sequelize.close()])
     }
   }
 }

@@ -36,7 +36,7 @@ await runEntryPoint(async () => {
     logger,
     clock,
     sequelize,
-    roomStore: createMysqlRoomStore(sequelize),
+    roomStore: createMysqlRoomStore(sequelize, config.DATABASE_URL),
     videoSearch: catalog.videoSearch,
     mailer: createSmtpMailer(config),
     identityVerifier: createIdentityVerifier(config, clock),

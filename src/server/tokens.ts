@@ -1,4 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto'
+import { nanoid } from 'nanoid'
 
 /** A 256-bit bearer secret. Store only its `hashToken` value. */
 export function generateToken(): string {
@@ -11,5 +12,5 @@ export function hashToken(token: string): string {
 
 /** A 96-bit row id. At 16 characters it keeps room updates smaller than a UUID would. */
 export function generateId(): string {
-  return randomBytes(12).toString('base64url')
+  return nanoid(16)
 }

@@ -7,8 +7,6 @@ import { OUTAGE_TIMEOUT_MS } from '../outage'
 /** MySQL closes a session that is idle this long, which frees the locks of an unreachable process. */
 export const IDLE_SESSION_TIMEOUT_MS = 15 * SECOND_MS
 
-const SESSION_SETTINGS_SQL = `SET time_zone = '+00:00', wait_timeout = ${IDLE_SESSION_TIMEOUT_MS / SECOND_MS}`
-
 /** Sequelize has no query timeout. Destroying the socket fails the query and discards the connection. */
 function startQueryTimer(connection: unknown): NodeJS.Timeout {
   const { stream } = connection as { stream: Socket }
@@ -18,10 +16,11 @@ function startQueryTimer(connection: unknown): NodeJS.Timeout {
   )
 }
 
-export async function configureSession(connection: unknown): Promise<void> {
+/** Queries a pool's connection directly, which Sequelize's hooks do not see. */
+export async function queryWithTimeout(connection: unknown, sql: string): Promise<void> {
   const timer = startQueryTimer(connection)
   try {
-    await (connection as Connection).promise().query(SESSION_SETTINGS_SQL)
+    await (connection as Connection).promise().query(sql)
   } finally {
     clearTimeout(timer)
   }

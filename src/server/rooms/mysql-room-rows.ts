@@ -1,15 +1,8 @@
-import { isPlainObject, mapValues, omit, sortBy } from 'es-toolkit'
+import { isPlainObject, mapValues, omit } from 'es-toolkit'
 import { createRefusal } from '../../shared/protocol/errors'
 import type { Member } from '../../shared/protocol/room-state'
 import type { SqlExecutor } from './sql-executor'
-import type {
-  Rating,
-  RoomChanges,
-  RoomRows,
-  StoredDisplay,
-  StoredEntry,
-  StoredRoom
-} from './state/stored-rows'
+import type { Rating, RoomRows, StoredDisplay, StoredEntry, StoredRoom } from './state/stored-rows'
 
 export type SqlRow = Record<string, unknown>
 
@@ -63,28 +56,5 @@ export async function loadRoomRows(sql: SqlExecutor, roomId: string): Promise<Ro
     entries: entries.map(decodeRow<StoredEntry>),
     ratings: ratings.map(decodeRow<Rating>),
     displays: displays.map(decodeDisplay)
-  }
-}
-
-export async function writeRoomChanges(
-  sql: SqlExecutor,
-  roomId: string,
-  changes: RoomChanges
-): Promise<void> {
-  if (Object.keys(changes.room).length > 0) {
-    await sql.updateRows('rooms', encodeRoom(changes.room), { id: roomId })
-  }
-  for (const { userId } of changes.deletedMembers) {
-    await sql.deleteRows('members', { roomId, userId })
-  }
-  for (const { entryId, raterId } of changes.deletedRatings) {
-    await sql.deleteRows('ratings', { roomId, entryId, raterId })
-  }
-  await sql.upsertRows('members', changes.members)
-  await sql.upsertRows('queue_entries', changes.entries)
-  await sql.upsertRows('ratings', changes.ratings)
-  // The presence renewal locks displays in primary key order; the same order prevents a deadlock.
-  for (const { id, ...fields } of sortBy(changes.displays, ['id'])) {
-    await sql.updateRows('displays', fields, { id })
   }
 }

@@ -1,13 +1,10 @@
 import { noop } from 'es-toolkit'
+import type { QueryError } from 'mysql2'
 import { UniqueConstraintError, type Sequelize } from 'sequelize'
+import { BatchPool } from '../database/batch-pool'
 import { createMysqlDisplayStore, selectDisplay } from '../displays/mysql-display-store'
-import {
-  decodeRoom,
-  encodeRoom,
-  loadRoomRows,
-  writeRoomChanges,
-  type SqlRow
-} from './mysql-room-rows'
+import { decodeRoom, encodeRoom, loadRoomRows, type SqlRow } from './mysql-room-rows'
+import { formatRoomChanges, formatVersionIncrement } from './mysql-room-statements'
 import type { RoomStore } from './room-store'
 import { SqlExecutor } from './sql-executor'
 import { RoomState } from './state/room-state'
@@ -28,7 +25,9 @@ async function lockRoom(
   return state
 }
 
-export function createMysqlRoomStore(sequelize: Sequelize): RoomStore {
+/** `databaseUrl` names the database of `sequelize`. */
+export function createMysqlRoomStore(sequelize: Sequelize, databaseUrl: string): RoomStore {
+  const batchPool = new BatchPool(databaseUrl)
   const pool = new SqlExecutor(sequelize)
   return {
     displays: createMysqlDisplayStore(pool),
@@ -65,6 +64,19 @@ export function createMysqlRoomStore(sequelize: Sequelize): RoomStore {
       return new RoomState(rows)
     },
 
+    async commitIfCurrent(state, changes) {
+      try {
+        await batchPool.commitStatements([
+          formatVersionIncrement(state),
+          ...formatRoomChanges(state.room.id, changes)
+        ])
+        return true
+      } catch (error) {
+        if ((error as QueryError).code === 'ER_BAD_NULL_ERROR') return false
+        throw error
+      }
+    },
+
     async runTransaction(roomId, cachedState, computeOutcome) {
       const transaction = await sequelize.transaction()
       const sql = new SqlExecutor(sequelize, transaction)
@@ -74,7 +86,8 @@ export function createMysqlRoomStore(sequelize: Sequelize): RoomStore {
           state: await lockRoom(sql, roomId, cachedState),
           lockDisplay: id => selectDisplay(sql, 'id = :id FOR UPDATE', { id })
         })
-        if (outcome.changes) await writeRoomChanges(sql, roomId, outcome.changes)
+        const statements = outcome.changes ? formatRoomChanges(roomId, outcome.changes) : []
+        for (const statement of statements) await sql.runStatement(statement)
       } catch (error) {
         // A failed rollback closes its connection; the original error is the one to report.
         await transaction.rollback().catch(noop)
@@ -131,6 +144,8 @@ export function createMysqlRoomStore(sequelize: Sequelize): RoomStore {
          UNION SELECT id, hostLastSeen FROM rooms
            WHERE state = 'open' AND hostLastSeen <= :hostSeenCutoff`,
         { now, hostSeenCutoff }
-      )
+      ),
+
+    close: () => batchPool.close()
   }
 }

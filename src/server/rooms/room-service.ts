@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit'
 import type { User } from '../../shared/protocol/accounts'
 import type { Video } from '../../shared/protocol/catalog'
 import type { VideoCopyStore } from '../catalog/video-copy-store'
+import { pickVideoFields } from '../catalog/video-model'
 import { getSessionChannel } from '../realtime/channels'
 import { applyUserChange, eraseUser, mergeGuest } from './commands/account-commands'
 import { refreshVideoCopies } from './commands/entry-commands'
@@ -23,10 +24,6 @@ export interface RoomService {
   videoCopies: VideoCopyStore
   /** Finishes the commands in progress, then closes Socket.IO and the HTTP server. */
   close(): Promise<void>
-}
-
-function selectVideoFields({ videoId, title, durationSec, thumbUrl }: Video): Video {
-  return { videoId, title, durationSec, thumbUrl }
 }
 
 export function createRoomService({
@@ -60,15 +57,15 @@ export function createRoomService({
 
     async listPlayedVideos(roomId, userId) {
       const { playedEntries } = await readRecap(runner, roomId, userId)
-      return playedEntries.map(selectVideoFields)
+      return playedEntries.map(pickVideoFields)
     },
 
     videoCopies: {
       async updateVideoCopies(videos) {
-        const videosById = new Map(videos.map(video => [video.videoId, selectVideoFields(video)]))
+        const videosById = new Map(videos.map(video => [video.videoId, pickVideoFields(video)]))
         const copies = await roomStore.listVideoCopies([...videosById.keys()])
         const outdatedCopies = copies.filter(
-          copy => !isEqual(selectVideoFields(copy), videosById.get(copy.videoId))
+          copy => !isEqual(pickVideoFields(copy), videosById.get(copy.videoId))
         )
         for (const roomId of new Set(outdatedCopies.map(copy => copy.roomId))) {
           await runner.runCommand(roomId, refreshVideoCopies, videos)

@@ -27,6 +27,8 @@ export interface RoomStore {
   /** Stores a room at version 1. Returns false when an open room has the same `code`. */
   insertRoom(room: StoredRoom, host: Member): Promise<boolean>
   readState(roomId: string, cachedState?: RoomState): Promise<RoomState>
+  /** Commits `changes` with the next version. Returns false, storing nothing, when `state` is stale. */
+  commitIfCurrent(state: RoomState, changes: RoomChanges): Promise<boolean>
   /**
    * Locks the room, calls `computeOutcome`, and commits its `changes` with the next version.
    * Stores nothing when `changes` is null or `computeOutcome` throws.
@@ -46,4 +48,6 @@ export interface RoomStore {
   renewHostPresence(roomIds: string[], now: number): Promise<void>
   /** Open rooms with `phaseEndsAt` or `failoverAt` <= `now`, or `hostLastSeen` <= `hostSeenCutoff`. */
   listDueRooms(now: number, hostSeenCutoff: number): Promise<DueRoom[]>
+  /** Closes the connections that the store itself opened. */
+  close(): Promise<void>
 }

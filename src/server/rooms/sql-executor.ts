@@ -25,14 +25,7 @@ export class SqlExecutor {
     await this.sequelize.getQueryInterface().bulkInsert(tableName, [row], { transaction })
   }
 
-  /** Inserts `rows` in one statement, replacing those whose primary key exists. */
-  async upsertRows(tableName: string, rows: object[]): Promise<void> {
-    if (!rows[0]) return
-    const options = { transaction: this.transaction, updateOnDuplicate: Object.keys(rows[0]) }
-    await this.sequelize.getQueryInterface().bulkInsert(tableName, rows, options)
-  }
-
-  async runStatement(sql: string, replacements: Replacements): Promise<void> {
+  async runStatement(sql: string, replacements?: Replacements): Promise<void> {
     await this.sequelize.query(sql, { replacements, transaction: this.transaction })
   }
 

@@ -64,10 +64,12 @@ describe.concurrent('MySQL behind a faulty network', () => {
   test('MySQL frees the room lock of a transaction that hangs before its COMMIT', async context => {
     const { proxy, server } = await startProxiedServer(context, 'DATABASE_URL')
     const host = await server.createRoom()
+    const { pairCode } = await server.connectDisplay()
     const payload = buildAddPayload(host.roomId)
 
+    // Pairing always locks the room before it sends the COMMIT.
     proxy.interceptRequest('COMMIT', connection => connection.hang())
-    expect(await host.sendRequest('queue:add', payload)).toMatchObject(UNAVAILABLE)
+    expect(await host.sendRequest('tv:pair', { pairCode })).toMatchObject(UNAVAILABLE)
     const { entryIds } = await waitUntil(() => host.runCommand('queue:add', payload))
 
     expect((await host.fetchSnapshot()).entries).toMatchObject([{ id: entryIds[0] }])

@@ -83,7 +83,8 @@ describe('queue:add', () => {
   function fillQueue({ roomId, user }, entryCount: number) {
     const videos = Array(entryCount).fill(buildVideo())
     const input = { actor: { kind: 'user', id: user.id }, requestId: 'fill', videos }
-    return createMysqlRoomStore(server.app.context.sequelize).runTransaction(
+    const { sequelize, config } = server.app.context
+    return createMysqlRoomStore(sequelize, config.DATABASE_URL).runTransaction(
       roomId,
       undefined,
       async ({ state }) => addEntries(state, input, { now: server.app.clock.getTime(), generateId })

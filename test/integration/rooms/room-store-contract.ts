@@ -127,6 +127,45 @@ export function defineRoomStoreContract(store: RoomStore) {
     })
   })
 
+  describe('commitIfCurrent', () => {
+    test('it commits the changes of a current state with the next version', async () => {
+      const { room } = await insertRoom(store)
+      const { changes } = buildOutcome({ room: { volume: 5 } })
+      expect(await store.commitIfCurrent(await store.readState(room.id), changes)).toBe(true)
+      expect(await store.readState(room.id)).toMatchObject({ version: 2, room: { volume: 5 } })
+    })
+
+    test('it stores nothing for a stale state and leaves the room unlocked', async () => {
+      const { room, host } = await insertRoom(store)
+      const staleState = await store.readState(room.id)
+      await commitChanges(room.id, { room: { volume: 5 } })
+      const { changes } = buildOutcome({ room: { volume: 9 }, deletedMembers: [host] })
+
+      expect(await store.commitIfCurrent(staleState, changes)).toBe(false)
+      const state = await store.readState(room.id)
+      expect([state.version, state.room.volume, state.members.size]).toEqual([2, 5, 1])
+    })
+
+    test('one of several concurrent commits succeeds', async () => {
+      const { room } = await insertRoom(store)
+      const state = await store.readState(room.id)
+      const { changes } = buildOutcome({ room: { volume: 5 } })
+      const commits = Array.from({ length: 10 }, () => store.commitIfCurrent(state, changes))
+      expect((await Promise.all(commits)).filter(Boolean)).toHaveLength(1)
+    })
+
+    test.each(["'); ROLLBACK; -- ", "\\'; ROLLBACK; #", '? :name $1 🎤 \\'])(
+      'the text %s is stored unchanged',
+      async name => {
+        const { room, host } = await insertRoom(store)
+        const { changes } = buildOutcome({ room: { name }, members: [{ ...host, name }] })
+        await store.commitIfCurrent(await store.readState(room.id), changes)
+        const state = await store.readState(room.id)
+        expect([state.room.name, state.members.get(host.userId).name]).toEqual([name, name])
+      }
+    )
+  })
+
   describe('queries', () => {
     test('listRecentRooms returns the newest rooms first, up to the limit', async () => {
       const hostId = generateId()

@@ -11,16 +11,18 @@ import { defineRoomStoreContract } from './room-store-contract'
 const databaseUrl = generateTestDatabaseUrl()
 await createDatabase(databaseUrl)
 const sequelize = await connectDatabase(databaseUrl)
+const mysqlStore = createMysqlRoomStore(sequelize, databaseUrl)
 
 beforeAll(() => migrateDatabase(sequelize))
 
 afterAll(async () => {
+  await mysqlStore.close()
   await sequelize.close()
   await dropDatabase(databaseUrl)
 })
 
 describe.each([
-  ['MySQL', createMysqlRoomStore(sequelize)],
+  ['MySQL', mysqlStore],
   ['in-memory', new InMemoryRoomStore()]
 ])('the %s store', (_storeName, store) => {
   defineRoomStoreContract(store)
