@@ -17,13 +17,17 @@ export type RoomSocket = Socket<
 
 /** Returns a closed socket that, once opened, reconnects with exponential backoff. */
 export function createRoomSocket(serverUrl: string): RoomSocket {
-  return io(serverUrl, {
+  const socket: RoomSocket = io(serverUrl, {
     autoConnect: false,
     forceNew: true,
     transports: ['websocket', 'polling'],
     tryAllTransports: true,
     reconnectionDelay: 500,
     timeout: CONNECTION_TIMEOUT_MS
+  })
+  // `tryAllTransports` covers a refused WebSocket handshake, but not one that gets no answer.
+  return socket.on('connect_error', ({ message }) => {
+    if (message === 'timeout') socket.io.opts.transports = ['polling', 'websocket']
   })
 }
 
