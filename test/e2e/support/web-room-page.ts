@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test'
+import { expect, type Page } from '@playwright/test'
 
 /** The web client's Room screen, in English. */
 export class RoomPage {
@@ -49,6 +49,11 @@ export class RoomPage {
 
   async answerConfirmation(buttonLabel: string) {
     await this.page.getByRole('alertdialog').getByRole('button', { name: buttonLabel }).click()
+  }
+
+  async expectQueueOrder(...videos: { title: string }[]) {
+    await expect(this.queuedRows).toContainText(videos.map(video => video.title))
+    await expect(this.queuedRows).toHaveCount(videos.length)
   }
 
   /** Searches for `title` and taps its Add button. */

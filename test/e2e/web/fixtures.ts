@@ -21,7 +21,7 @@ export const test = base.extend<{ guest: UserDriver }, { workerServer: TestServe
   server: async ({ workerServer }, use) => {
     await use(workerServer)
     workerServer.disconnectClients()
-    workerServer.app.fakeVideoSearch.isReachable = true
+    Object.assign(workerServer.app.fakeVideoSearch, { isReachable: true, pageSize: Infinity })
   },
   /** The guest "An" in the room of `host`. */
   guest: async ({ server, host }, use) => use(await server.joinAsGuest(host.roomCode, 'An'))
