@@ -34,8 +34,9 @@ test('doubles the delay between connection attempts, up to 5 seconds', async () 
 
   const delaysMs = []
   while (delaysMs.length < 6) {
-    await new Promise(resolve => socket.once('connect_error', resolve))
-    const failedAt = Date.now()
+    const failedAt = await new Promise<number>(resolve =>
+      socket.once('connect_error', () => resolve(Date.now()))
+    )
     socket.io.once('reconnect_attempt', () => delaysMs.push(Date.now() - failedAt))
     vi.advanceTimersByTime(5000)
   }
