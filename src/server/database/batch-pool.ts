@@ -10,7 +10,8 @@ export class BatchPool {
   private readonly sequelize: Sequelize
 
   constructor(databaseUrl: string) {
-    this.sequelize = createPool(databaseUrl, { multipleStatements: true })
+    // `trace` would capture a stack trace for every query.
+    this.sequelize = createPool(databaseUrl, { multipleStatements: true, trace: false })
   }
 
   /** Commits all of `statements` or none. Throws the mysql2 error of the first one that fails. */

@@ -26,7 +26,14 @@ export const playlistsMigration: Migration = {
       },
       TABLE_OPTIONS
     )
-    await ensureIndex(queryInterface, 'playlists', ['isPublic', 'followerCount', 'updatedAt', 'id'])
+    // With `searchName` in the index, a public search reads only the rows that match.
+    await ensureIndex(queryInterface, 'playlists', [
+      'isPublic',
+      'followerCount',
+      'updatedAt',
+      'id',
+      'searchName'
+    ])
 
     await queryInterface.createTable(
       'playlist_songs',
