@@ -1,5 +1,5 @@
-// A package that is unlinked on one platform may be imported only from the other platform's
-// `.android.ts` or `.ios.ts` files.
+// A package that is unlinked on a platform must stay out of that platform's bundle. Metro resolves
+// `name.android.ts` on Android and `name.ts` on iOS.
 module.exports = {
   dependencies: {
     '@invertase/react-native-apple-authentication': { platforms: { android: null } },

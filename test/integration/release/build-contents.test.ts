@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises'
 import { join, relative, resolve } from 'node:path'
 import { build, type Rolldown } from 'vite'
 import { expect, test, vi } from 'vitest'
-import { BUILD_DIRECTORY } from '../../../build-directory.config'
+import { listMetroModules } from '../../support/metro-modules'
 
 const ROOT_DIRECTORY = resolve(import.meta.dirname, '../../..')
 const NON_PRODUCTION_PATH = /^(dev|test|bench|mobile\/dev|mobile\/__tests__)\//
@@ -16,11 +15,6 @@ async function listViteModules(buildName: string) {
   })
   const files = [result as Rolldown.RolldownOutput].flat().flatMap(bundle => bundle.output)
   return files.flatMap(file => (file.type === 'chunk' ? file.moduleIds : []))
-}
-
-async function listMetroModules(platform: string): Promise<string[]> {
-  const sourceMapPath = join(BUILD_DIRECTORY, 'mobile', `${platform}.bundle.map`)
-  return JSON.parse(await readFile(sourceMapPath, 'utf8')).sources
 }
 
 test.each([

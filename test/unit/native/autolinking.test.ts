@@ -1,11 +1,22 @@
-import { beforeAll, describe, expect, test } from 'vitest'
-import { listMobileFiles, readMobileFile, runReactNativeCli } from './mobile-files'
+import { existsSync } from 'node:fs'
+import { join } from 'node:path'
+import { beforeAll, expect, test } from 'vitest'
+import { listMetroModules } from '../../support/metro-modules'
+import { listCaptures, runReactNativeCli } from './mobile-files'
+
+const PACKAGE_ROOT_PATTERN = /^(.*node_modules\/(@[^/]+\/)?[^/]+)/g
 
 let config
 
 beforeAll(() => {
   config = JSON.parse(runReactNativeCli('config'))
 })
+
+async function listBundledNativePackageRoots(platform) {
+  const modulePaths = await listMetroModules(platform)
+  const roots = new Set(modulePaths.flatMap(path => listCaptures(path, PACKAGE_ROOT_PATTERN)))
+  return [...roots].filter(root => ['android', 'ios'].some(name => existsSync(join(root, name))))
+}
 
 test('the React Native CLI finds both projects', () => {
   expect(config.project).toMatchObject({
@@ -14,22 +25,15 @@ test('the React Native CLI finds both projects', () => {
   })
 })
 
-describe.each([
-  ['@invertase/react-native-apple-authentication', 'ios'],
-  ['@react-native-google-signin/google-signin', 'android'],
-  ['react-native-vision-camera-barcode-scanner', 'android']
-])('%s', (packageName, platform) => {
-  test(`is linked on ${platform} only`, () => {
-    const { platforms } = config.dependencies[packageName]
+test.each(['android', 'ios'])(
+  '%s links every native package that its bundle imports',
+  async platform => {
+    const linkedRoots = Object.values(config.dependencies)
+      .filter(dependency => dependency.platforms[platform])
+      .map(dependency => dependency.root)
+    const bundledRoots = await listBundledNativePackageRoots(platform)
 
-    expect(Object.keys(platforms).filter(name => platforms[name])).toEqual([platform])
-  })
-
-  test(`is imported from .${platform} files only`, () => {
-    const otherImporterPaths = listMobileFiles('src', /\.tsx?$/).filter(
-      path => !path.includes(`.${platform}.`) && readMobileFile(path).includes(`'${packageName}'`)
-    )
-
-    expect(otherImporterPaths).toEqual([])
-  })
-})
+    expect(bundledRoots).toContain(config.dependencies['react-native-webview'].root)
+    expect(bundledRoots.filter(root => !linkedRoots.includes(root))).toEqual([])
+  }
+)
