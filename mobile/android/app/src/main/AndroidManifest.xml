@@ -37,6 +37,9 @@
       android:name="com.reactnative.googlecast.RECEIVER_APPLICATION_ID"
       android:value="@string/cast_app_id" />
 
+    <!-- ANR reports carry an installation id, and from Android 11 ignore enableNativeCrashHandling. -->
+    <meta-data android:name="io.sentry.anr.enable" android:value="false" />
+
     <activity
       android:name=".MainActivity"
       android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
