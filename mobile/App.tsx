@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next needs for counts.
 import 'intl-pluralrules'
 import type { ReactElement } from 'react'
-import { Platform, StatusBar, StyleSheet } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import { ClientProvider } from '../src/client/ClientProvider'
@@ -21,7 +21,6 @@ interface AppProps {
 export function App({ platform, services }: AppProps): ReactElement {
   return (
     <GestureHandlerRootView style={styles.root}>
-      <StatusBar barStyle="light-content" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <ClientProvider platform={platform}>

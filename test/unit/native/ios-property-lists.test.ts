@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { fonts } from '../../../src/shared/theme'
-import { listCaptures, readMobileFile, readPlist } from './mobile-files'
+import { listCaptures, listMobileFiles, readMobileFile, readPlist } from './mobile-files'
 
 const infoPlist = readPlist('ios/Songround/Info.plist')
 const entitlements = readPlist('ios/Songround/Songround.entitlements')
@@ -56,6 +56,13 @@ test('an iPhone can rotate to landscape for the in-app display', () => {
   ])
 })
 
+test('no component renders StatusBar, which fails while view controllers own the bar', () => {
+  const componentPaths = ['App.tsx', ...listMobileFiles('src', /\.tsx$/)]
+
+  expect(infoPlist.UIViewControllerBasedStatusBarAppearance).toBe(true)
+  expect(componentPaths.filter(path => readMobileFile(path).includes('<StatusBar'))).toEqual([])
+})
+
 test('every font of the theme is registered', () => {
   const expectedFileNames = Object.values(fonts).map(font => `${font.postScriptName}.ttf`)
 
@@ -64,6 +71,21 @@ test('every font of the theme is registered', () => {
 
 test('the privacy manifest declares no tracking', () => {
   expect(privacyManifest.NSPrivacyTracking).toBe(false)
+})
+
+test('the privacy manifest declares what the server stores about a user', () => {
+  const linkedTypes = privacyManifest.NSPrivacyCollectedDataTypes.filter(
+    entry => entry.NSPrivacyCollectedDataTypeLinked
+  ).map(entry => entry.NSPrivacyCollectedDataType.replace('NSPrivacyCollectedDataType', ''))
+
+  expect(linkedTypes).toEqual([
+    'Name',
+    'EmailAddress',
+    'UserID',
+    'PurchaseHistory',
+    'OtherUserContent',
+    'ProductInteraction'
+  ])
 })
 
 test('the privacy manifest declares crash data as not linked to the user', () => {
