@@ -30,10 +30,11 @@ export function useTvStatus(): TvStatus {
   const translate = useTranslate()
   const state = useSnapshot(getTvConnectionState) ?? 'notConnected'
   const canManageDisplays = usePermission('manageDisplays')
+  const hintName = state === 'notConnected' && canManageDisplays ? 'notConnectedForHost' : state
   return {
     state,
     label: translate(`room.tv.states.${state}`),
-    hint: state === 'connected' ? null : translate(`room.tv.hints.${state}`),
+    hint: hintName === 'connected' ? null : translate(`room.tv.hints.${hintName}`),
     canPair: canManageDisplays && (state === 'notConnected' || state === 'offline')
   }
 }

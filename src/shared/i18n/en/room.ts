@@ -173,6 +173,7 @@ export const room = {
       waitingForKey: 'Press OK on the remote'
     },
     hints: {
+      notConnectedForHost: 'Connect a TV to play the songs.',
       notConnected: 'Songs wait until the host connects a TV.',
       offline: 'The queue continues when the TV is back.',
       waitingForKey: 'The TV needs one key press before it can play sound.'

@@ -177,6 +177,7 @@ export const room: typeof english = {
       waitingForKey: 'Nhấn OK trên điều khiển'
     },
     hints: {
+      notConnectedForHost: 'Hãy kết nối TV để phát bài hát.',
       notConnected: 'Các bài sẽ chờ đến khi chủ phòng kết nối TV.',
       offline: 'Hàng chờ sẽ tiếp tục khi TV kết nối lại.',
       waitingForKey: 'TV cần một lần nhấn phím để có thể phát âm thanh.'

@@ -46,8 +46,14 @@
   scrollbar-width: none;
 }
 
-/* A mouse cannot scroll a row sideways. */
+/* A mouse cannot swipe a row sideways. */
 @media (hover: hover) {
+  .chips {
+    scrollbar-width: thin;
+  }
+}
+
+@media (hover: hover) and (min-width: 700px) {
   .chips {
     flex-wrap: wrap;
     row-gap: 0;
