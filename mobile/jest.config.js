@@ -4,7 +4,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@invertase',
   '@sayem314',
-  '@sentry/react-native',
+  '@sentry',
   'nanoid',
   'standard-navigation'
 ]

@@ -91,6 +91,7 @@ describe('with a DSN', () => {
     const message = [
       `${name} searched for ${searchText}`,
       `https://songround.example/join/${roomCode}`,
+      `at ${name} (https://songround.example/${token}:9001:1)`,
       `${email} opened https://songround.example/sign-in/${token}`
     ].join('\n')
 

@@ -1,11 +1,20 @@
 import * as Sentry from '@sentry/react-native'
 import { pick } from 'es-toolkit'
 
+/** False for a frame that the SDK parsed from `message`, with which `Error.stack` starts. */
+function isCodeFrame({ lineno, colno }: Sentry.StackFrame, message: string): boolean {
+  return colno !== undefined && !message.includes(`:${lineno}:`)
+}
+
 /** Omits `value`: an error message can quote a name, a link or a search query. */
 function redactException(exception: Sentry.Exception): Sentry.Exception {
+  const { type, value = '', stacktrace, mechanism } = exception
   return {
-    ...pick(exception, ['type', 'stacktrace']),
-    mechanism: exception.mechanism && pick(exception.mechanism, ['type', 'handled'])
+    type,
+    stacktrace: stacktrace && {
+      frames: stacktrace.frames?.filter(frame => isCodeFrame(frame, value))
+    },
+    mechanism: mechanism && pick(mechanism, ['type', 'handled'])
   }
 }
 
