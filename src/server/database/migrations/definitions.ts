@@ -1,4 +1,4 @@
-import { DataTypes, type QueryInterface } from 'sequelize'
+import { DataTypes, type IndexesOptions, type QueryInterface } from 'sequelize'
 import type { RunnableMigration } from 'umzug'
 
 /** MySQL commits each DDL statement, so `up` must be safe to repeat after an interruption. */
@@ -15,10 +15,10 @@ export const TIMESTAMP_TYPE = DataTypes.DATE(3)
 export async function ensureIndex(
   queryInterface: QueryInterface,
   tableName: string,
-  columnNames: string[],
+  fields: NonNullable<IndexesOptions['fields']>,
   options?: { unique: boolean }
 ): Promise<void> {
-  await queryInterface.addIndex(tableName, columnNames, options).catch(error => {
+  await queryInterface.addIndex(tableName, { fields, ...options }).catch(error => {
     if (error.original?.code !== 'ER_DUP_KEYNAME') throw error
   })
 }
