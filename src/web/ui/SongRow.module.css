@@ -44,6 +44,8 @@
   overflow-wrap: anywhere;
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 2;
+  /* Stacked accents of the hidden third line reach into the second. */
+  clip-path: inset(0 0 0.1em);
 }
 
 .details {

@@ -31,7 +31,15 @@ export function SongRow({
       {dragHandle}
       <span className={styles.thumbnail}>
         <Music size={18} />
-        {thumbUrl && <img src={thumbUrl} alt="" loading="lazy" />}
+        {thumbUrl && (
+          <img
+            key={thumbUrl}
+            src={thumbUrl}
+            alt=""
+            loading="lazy"
+            onError={event => (event.currentTarget.hidden = true)}
+          />
+        )}
       </span>
       <div className={styles.text}>
         <strong dir="auto" title={title} className={styles.title}>

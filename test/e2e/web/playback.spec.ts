@@ -63,6 +63,7 @@ test('the next singer sees "You\'re next" and feels one vibration', async ({
 }) => {
   await addSongs(host, FIRST_VIDEO)
   await server.pairDisplay(host)
+  await server.advanceClock(PHASE_DURATIONS_MS.upNext)
   const room = await openRoom(guest)
   await room.page.evaluate('vibrationCount = 0; navigator.vibrate = () => vibrationCount++; null')
 
