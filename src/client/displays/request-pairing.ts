@@ -1,7 +1,7 @@
 import type { DisplayMessage, EmbedderMessage } from '../../shared/protocol/embedded-display'
 import type { DisplayChannel } from './display-channel'
 
-export const RESEND_INTERVAL_MS = 500
+const RESEND_INTERVAL_MS = 500
 export const RESPONSE_TIMEOUT_MS = 30_000
 
 type MessageOfType<Type> = Extract<DisplayMessage, { type: Type }>

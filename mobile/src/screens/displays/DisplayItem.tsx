@@ -89,6 +89,6 @@ const styles = StyleSheet.create({
   },
   text: { flexShrink: 1, gap: spacing.xs },
   details: { flexWrap: 'wrap', rowGap: spacing.xs },
-  buttons: { maxWidth: '100%', flexWrap: 'wrap', justifyContent: 'flex-end' },
-  button: { maxWidth: '100%', paddingHorizontal: spacing.md }
+  buttons: { maxWidth: '100%', flexWrap: 'wrap' },
+  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.md }
 })

@@ -45,5 +45,9 @@
 }
 
 .buttons {
-  justify-content: flex-end;
+  row-gap: var(--space-sm);
+}
+
+.buttons > button {
+  flex: 1 0 auto;
 }
