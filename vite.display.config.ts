@@ -28,14 +28,13 @@ export default defineConfig({
   base: '/display/',
   plugins: [
     react(),
-    // Chromium 53 is the browser engine of LG's 2018 TVs.
+    // Chromium 53 is the browser engine of LG's 2018 TVs. `targets` also applies to the CSS.
     legacy({ targets: ['chrome >= 53'], renderModernChunks: false, polyfills: POLYFILLS }),
     compression({ algorithms: ['gzip', 'brotliCompress'] })
   ],
   build: {
     outDir: resolve(BUILD_DIRECTORY, 'display'),
     emptyOutDir: true,
-    cssTarget: 'chrome53',
     assetsInlineLimit: 0,
     rolldownOptions: { input: [resolve(root, 'tv.html'), resolve(root, 'cast.html')] }
   }

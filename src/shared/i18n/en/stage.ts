@@ -22,7 +22,7 @@ export const stage = {
     codeLabel: 'Pair code'
   },
   sound: {
-    invitation: 'Press OK or click once now, so that songs start with sound',
+    invitation: 'Press OK or click once now to turn on the sound',
     windowInvitation: 'Drag this window to the TV or projector, then click it for full screen',
     ready: 'Sound is ready',
     blocked: 'Press OK on the remote',

@@ -23,7 +23,7 @@ export const stage: typeof english = {
     codeLabel: 'Mã ghép nối'
   },
   sound: {
-    invitation: 'Hãy bấm OK hoặc nhấp chuột một lần để bài hát phát có tiếng',
+    invitation: 'Hãy bấm OK hoặc nhấp chuột một lần để bật tiếng',
     windowInvitation: 'Kéo cửa sổ này sang TV hoặc máy chiếu, rồi nhấp để mở toàn màn hình',
     ready: 'Âm thanh đã sẵn sàng',
     blocked: 'Bấm OK trên điều khiển',
