@@ -33,18 +33,20 @@ export function CastRow({ controller, canAddDisplay }: CastRowProps): ReactEleme
   const notice = cast.availability === 'noDevicesOrPermission' ? permissionNotice : cast.notice
   return (
     <View>
-      <ListRow
-        leading={
-          <View aria-hidden style={styles.button}>
-            <CastButton />
-          </View>
-        }
-        title={label}
-        description={description}
-        trailing={cast.isConnecting && <ActivityIndicator color={colors.accent} />}
-        disabled={!canAddDisplay && !cast.hasSession}
-        onPress={cast.showDialog}
-      />
+      <View>
+        <ListRow
+          leading={<View style={styles.iconSpacer} />}
+          title={label}
+          description={description}
+          trailing={cast.isConnecting && <ActivityIndicator color={colors.accent} />}
+          disabled={!canAddDisplay && !cast.hasSession}
+          onPress={cast.showDialog}
+        />
+        {/* A sibling of the row, because a tap on a child would open the dialog twice. */}
+        <View aria-hidden style={styles.button}>
+          <CastButton />
+        </View>
+      </View>
       {notice && (
         <View style={styles.notice}>
           <NoticeBanner notice={notice} />
@@ -55,6 +57,14 @@ export function CastRow({ controller, canAddDisplay }: CastRowProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  button: { margin: (ROW_ICON_SIZE - sizes.touchTarget) / 2 },
+  iconSpacer: { width: ROW_ICON_SIZE },
+  button: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    start: spacing.lg + (ROW_ICON_SIZE - sizes.touchTarget) / 2,
+    justifyContent: 'center',
+    pointerEvents: 'box-none'
+  },
   notice: { paddingHorizontal: spacing.md, paddingBottom: spacing.md }
 })
