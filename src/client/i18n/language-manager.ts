@@ -4,6 +4,7 @@ import { selectLanguage, type Language } from '../../shared/i18n/languages'
 import type { ClientPlatform } from '../platform'
 import { readPreference, writePreference } from '../preferences'
 import { Store } from '../store'
+import { removeDirectionalControls } from './directional-controls'
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -23,8 +24,8 @@ export class LanguageManager {
       lng: 'en',
       fallbackLng: 'en',
       resources: { en: { translation: en } },
-      // React escapes the text that it renders.
-      interpolation: { escapeValue: false }
+      // React escapes markup itself.
+      interpolation: { escape: removeDirectionalControls }
     })
     const languageOverride = await readPreference(this.platform.preferenceStorage, 'language')
     this.store.updateState({ languageOverride })
