@@ -16,7 +16,7 @@ export class PlayerDriver {
   }
 
   async readPositionSec() {
-    return (await this.readInfo()).positionSec
+    return (await this.readInfo())!.positionSec
   }
 
   /** The commands of `type` that the page has sent. `open` is `cueVideoById` or `loadVideoById`. */
