@@ -5,8 +5,8 @@ import { answerAlert } from '../support/device'
 
 let session, library: LibraryDriver
 
-beforeAll(() => server.runCommand('addVideos', SONGS))
 beforeEach(async () => {
+  await server.runCommand('addVideos', SONGS)
   session = await server.createAccountSession('Chi')
   library = new LibraryDriver(server, session)
 })
@@ -134,4 +134,16 @@ test('a followed playlist that is made private disappears', async () => {
   await pressButton('Go to Playlists')
 
   expect(await screen.findByText(/^Create a playlist/)).toBeVisible()
+})
+
+test('Retry loads the playlists once the server is reachable', async () => {
+  await library.createPlaylist('Favourites')
+  await server.runCommand('stopServer')
+  await launchApp({ session, path: '/playlists' })
+  await screen.findByText(/^No connection/)
+  await server.runCommand('startServer')
+
+  await pressButton('Retry')
+
+  expect(await screen.findByText('Favourites')).toBeVisible()
 })

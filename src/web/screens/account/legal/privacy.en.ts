@@ -45,6 +45,7 @@ export const englishPrivacyPolicy: LegalDocument = {
       title: 'Other services',
       paragraphs: [
         'Our mail provider receives your email address to deliver sign-in links. Apple or Google receives your random id with a purchase.',
+        'On Android, Google ML Kit reads QR codes on your device. It sends Google no pictures, but it does send usage measurements with the device model and an installation id. Google Cast may send similar measurements.',
         'When the phone app has an error, it may send Sentry the error type, where in our code it happened, the app and system versions and the device model. A report holds no name, email address, code or search text.'
       ]
     },

@@ -45,6 +45,7 @@ export const vietnamesePrivacyPolicy: LegalDocument = {
       title: 'Các dịch vụ khác',
       paragraphs: [
         'Nhà cung cấp dịch vụ thư nhận địa chỉ email của bạn để gửi liên kết đăng nhập. Apple hoặc Google nhận mã định danh ngẫu nhiên của bạn khi bạn mua hàng.',
+        'Trên Android, Google ML Kit đọc mã QR ngay trên thiết bị của bạn. ML Kit không gửi hình ảnh cho Google, nhưng có gửi số liệu sử dụng kèm kiểu thiết bị và mã cài đặt. Google Cast có thể gửi số liệu tương tự.',
         'Khi gặp lỗi, ứng dụng điện thoại có thể gửi cho Sentry loại lỗi, vị trí lỗi trong mã nguồn, phiên bản ứng dụng và hệ điều hành, cùng kiểu thiết bị. Báo cáo không chứa tên, địa chỉ email, mã phòng hay nội dung tìm kiếm.'
       ]
     },
