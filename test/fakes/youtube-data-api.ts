@@ -150,7 +150,11 @@ export class FakeYoutubeDataApi {
     if (videoIds.length > MAX_RESULT_COUNT) return API_FAILURES.invalidParameter
     const fields = ['id', ...params.part.split(',')]
     const videos = videoIds.flatMap(videoId => this.videos.get(videoId) ?? [])
-    return { items: videos.map(video => pick(createVideoResource(video), fields)) }
+    return {
+      items: videos.map(video =>
+        pick<Record<string, unknown>, string>(createVideoResource(video), fields)
+      )
+    }
   }
 
   private searchVideos(params: ApiRequest['params']) {

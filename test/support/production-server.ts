@@ -9,6 +9,7 @@ import { createSessionStore } from '../../src/server/auth/session-store'
 import { systemClock } from '../../src/server/clock'
 import type { Environment } from '../../src/server/config'
 import { connectDatabase } from '../../src/server/database/connection'
+import type { PremiumKind } from '../../src/shared/protocol/accounts'
 import { ServerDriver } from './server-driver'
 
 const MAX_LOG_LINE_COUNT = 1000
@@ -44,7 +45,7 @@ export class ProductionServer extends ServerDriver {
       this.process.once('exit', exitCode =>
         reject(new Error(`The server exited with code ${exitCode}`))
       )
-      createInterface(this.process.stdout).on('line', line => {
+      createInterface(this.process.stdout!).on('line', line => {
         if (this.logLines.push(line) > MAX_LOG_LINE_COUNT) this.logLines.shift()
         if (line.includes('Server listening')) resolve(this)
       })
@@ -66,8 +67,8 @@ export class ProductionServer extends ServerDriver {
   }
 
   /** Writes the session to the database, because production has no `/dev/sessions`. */
-  override async createAccountSession(displayName = 'Host', premium = 'none') {
-    const sequelize = await connectDatabase(this.environment.DATABASE_URL)
+  override async createAccountSession(displayName = 'Host', premium: PremiumKind = 'none') {
+    const sequelize = await connectDatabase(this.environment.DATABASE_URL!)
     try {
       const sessions = createSessionStore(sequelize, systemClock)
       return await sessions.createUserSession({ displayName, isAnonymous: false, premium })
