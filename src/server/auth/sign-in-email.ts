@@ -40,7 +40,7 @@ export function createSignInEmail(to: string, signInUrl: string, language: Langu
       <p>${getHtml('instruction')}</p>
       <p><a href="${escape(signInUrl)}" style="${buttonStyle}">${getHtml('button')}</a></p>
       <p style="${noteStyle}">${getHtml('expiry')} ${getHtml('unrequested')}</p>
-      <p style="${noteStyle};margin-bottom:0">${escape(signInUrl)}</p>
+      <p style="${noteStyle};margin-bottom:0"><a href="${escape(signInUrl)}" style="${noteStyle}">${escape(signInUrl)}</a></p>
     </div>
   </body>
 </html>`
