@@ -1,4 +1,5 @@
 import type { en } from '../shared/i18n/en'
+import type { Language } from '../shared/i18n/languages'
 
 export interface TokenStorage {
   readToken(): Promise<string | null>
@@ -30,8 +31,9 @@ export interface ClientPlatform {
   preferenceStorage: PreferenceStorage
   /** The device's BCP 47 language tags, most preferred first. */
   getLanguageTags(): readonly string[]
-  /** Returns `vi` from `shared/i18n/vi`, which the web client imports on demand. */
-  loadVietnameseStrings(): Promise<typeof en>
+  /** The language whose strings `loadStrings` returns without a download. */
+  preloadedLanguage: Language
+  loadStrings(language: Language): Promise<typeof en>
   showToast(message: string, kind: ToastKind): void
   /** Resolves to true when the user confirms, and to false when they cancel or dismiss. */
   requestConfirmation(confirmation: Confirmation): Promise<boolean>

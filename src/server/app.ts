@@ -20,7 +20,7 @@ import { enableQueryTimeout } from './database/timeouts'
 import { ApiRouter } from './http/api-router'
 import { createErrorHandler } from './http/error-handler'
 import { createLinkAssociationRouter } from './http/link-associations'
-import { createPagesRouter } from './http/pages'
+import { createAssetsRouter, createPagesRouter } from './http/pages'
 import { createRequestLogger } from './http/request-logger'
 import { createSecurityHeaders } from './http/security-headers'
 import { addSystemRoutes } from './http/system-routes'
@@ -84,6 +84,8 @@ function createRequestHandler(
 ): express.Express {
   return express()
     .set('trust proxy', config.TRUSTED_PROXIES)
+    .disable('x-powered-by')
+    .use(createAssetsRouter(buildDirectory))
     .use(createSecurityHeaders(config.PUBLIC_URL))
     .use('/api', createRequestLogger(logger))
     .use(express.json({ limit: MAX_MESSAGE_BYTES }))

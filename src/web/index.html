@@ -10,6 +10,14 @@
     <meta name="description" content="Pick karaoke songs on your phone and sing them on the TV." />
     <title>Songround</title>
     <link rel="icon" type="image/svg+xml" href="../../assets/mark.svg" />
+    <script type="module" src="./main.tsx"></script>
+  </head>
+  <body>
+    <div id="root"></div>
+    <noscript
+      >Songround needs JavaScript. <span lang="vi">Songround cần JavaScript.</span></noscript
+    >
+    <!-- After the script, so that its request reuses the open connection. -->
     <link
       rel="preload"
       as="font"
@@ -24,12 +32,5 @@
       crossorigin
       href="./styles/fonts/BricolageGrotesque-ExtraBold.woff2"
     />
-    <script type="module" src="./main.tsx"></script>
-  </head>
-  <body>
-    <div id="root"></div>
-    <noscript
-      >Songround needs JavaScript. <span lang="vi">Songround cần JavaScript.</span></noscript
-    >
   </body>
 </html>

@@ -4,8 +4,11 @@ import { AccessibilityInfo, Alert, AppState, Vibration } from 'react-native'
 import { getLocales } from 'react-native-localize'
 import Toast from 'react-native-toast-message'
 import type { ClientPlatform, Confirmation } from '../../../src/client/platform'
+import { en } from '../../../src/shared/i18n/en'
 import { vi } from '../../../src/shared/i18n/vi'
 import { keychainTokenStorage } from './token-storage'
+
+const STRINGS = { en, vi }
 
 function requestConfirmation({
   title,
@@ -37,7 +40,8 @@ export function createClientPlatform(serverUrl: string): ClientPlatform {
     tokenStorage: keychainTokenStorage,
     preferenceStorage: createAsyncStorage('songround'),
     getLanguageTags: () => getLocales().map(locale => locale.languageTag),
-    loadVietnameseStrings: async () => vi,
+    preloadedLanguage: 'en',
+    loadStrings: async language => STRINGS[language],
     showToast(message, kind) {
       Toast.show({ type: kind, text1: message })
       AccessibilityInfo.announceForAccessibility(message)

@@ -1,5 +1,5 @@
 import { createInstance } from 'i18next'
-import { en } from '../../shared/i18n/en'
+import type { en } from '../../shared/i18n/en'
 import { selectLanguage, type Language } from '../../shared/i18n/languages'
 import type { ClientPlatform } from '../platform'
 import { readPreference, writePreference } from '../preferences'
@@ -20,10 +20,12 @@ export class LanguageManager {
   constructor(private readonly platform: ClientPlatform) {}
 
   async restoreLanguage(): Promise<void> {
+    const { preloadedLanguage } = this.platform
+    const strings = await this.platform.loadStrings(preloadedLanguage)
     await this.i18n.init({
-      lng: 'en',
-      fallbackLng: 'en',
-      resources: { en: { translation: en } },
+      lng: preloadedLanguage,
+      fallbackLng: false,
+      resources: { [preloadedLanguage]: { translation: strings } },
       // React escapes markup itself.
       interpolation: { escape: removeDirectionalControls }
     })
@@ -41,14 +43,18 @@ export class LanguageManager {
 
   /** Keeps the current language when the strings of the selected one cannot be downloaded. */
   async applyLanguage(): Promise<void> {
-    if (this.getSelectedLanguage() === 'vi' && !this.hasStrings('vi')) {
-      const strings = await this.platform.loadVietnameseStrings().catch(() => null)
-      if (strings) this.i18n.addResourceBundle('vi', 'translation', strings)
-    }
+    await this.addStrings(this.getSelectedLanguage())
+    // The selection can change during the download.
     const language = this.getSelectedLanguage()
     if (language !== this.i18n.language && this.hasStrings(language)) {
       await this.i18n.changeLanguage(language)
     }
+  }
+
+  private async addStrings(language: Language): Promise<void> {
+    if (this.hasStrings(language)) return
+    const strings = await this.platform.loadStrings(language).catch(() => null)
+    if (strings) this.i18n.addResourceBundle(language, 'translation', strings)
   }
 
   private getSelectedLanguage(): Language {

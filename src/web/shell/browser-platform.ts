@@ -1,8 +1,13 @@
 import type { ClientPlatform } from '../../client/platform'
+import { selectLanguage } from '../../shared/i18n/languages'
 import { announceMessage, requestConfirmation, showToast } from './feedback-store'
 
 const TOKEN_KEY = 'songround.token'
 const VIBRATION_PATTERN_MS = [200, 100, 200]
+const STRING_LOADERS = {
+  en: async () => (await import('../../shared/i18n/en')).en,
+  vi: async () => (await import('../../shared/i18n/vi')).vi
+}
 
 function subscribeToEvents(
   target: EventTarget,
@@ -28,7 +33,9 @@ export const browserPlatform: ClientPlatform = {
     setItem: (key, value) => localStorage.setItem(key, value)
   },
   getLanguageTags: () => navigator.languages,
-  loadVietnameseStrings: async () => (await import('../../shared/i18n/vi')).vi,
+  // The document preloads the strings of its `lang` (see vite.web.config.ts).
+  preloadedLanguage: selectLanguage([document.documentElement.lang]),
+  loadStrings: language => STRING_LOADERS[language](),
   showToast,
   requestConfirmation,
   announceMessage,

@@ -1,9 +1,12 @@
 import { expect, test } from 'vitest'
 import { LanguageManager } from '../../../src/client/i18n/language-manager'
+import { en } from '../../../src/shared/i18n/en'
 
 async function translateApproval(title: string) {
   const languages = new LanguageManager({
     preferenceStorage: { getItem: () => null },
+    preloadedLanguage: 'en',
+    loadStrings: async () => en,
     getLanguageTags: () => ['en']
   })
   await languages.restoreLanguage()

@@ -5,6 +5,7 @@ import { onTestFinished, vi } from 'vitest'
 import { LanguageManager } from '../../../src/client/i18n/language-manager'
 import { SessionManager } from '../../../src/client/session/session-manager'
 import { ClientContext } from '../../../src/client/useClient'
+import { en } from '../../../src/shared/i18n/en'
 
 export const FREE_USER = { id: 'user-1', displayName: 'Chi', isAnonymous: false, premium: 'none' }
 
@@ -12,6 +13,8 @@ export const FREE_USER = { id: 'user-1', displayName: 'Chi', isAnonymous: false,
 export async function renderClientHook(useHook, sendRequest) {
   const platform = {
     preferenceStorage: { getItem: () => null, setItem: vi.fn() },
+    preloadedLanguage: 'en',
+    loadStrings: async () => en,
     getLanguageTags: () => ['en'],
     showToast: vi.fn(),
     announceMessage: vi.fn()
