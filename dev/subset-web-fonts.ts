@@ -17,11 +17,15 @@ const ENGLISH_CHARACTERS = `${listCharacters(0x20, 0x7e)}\u00a0·–—‘’“
 const VIETNAMESE_CHARACTERS = `${listCharacters(0x1ea0, 0x1ef9)}ÀÁÂÃÈÉÊÌÍÒÓÔÕÙÚÝàáâãèéêìíòóôõùúýĂăĐđĨĩŨũƠơƯư`
 /** Digits, capitals and punctuation. */
 const CODE_CHARACTERS = `${listCharacters(0x20, 0x5f)}•`
+const TIME_CHARACTERS = ' 0123456789:'
 
-for (const font of Object.values(fonts)) {
-  const characters =
-    font === fonts.mono ? CODE_CHARACTERS : ENGLISH_CHARACTERS + VIETNAMESE_CHARACTERS
-  const source = await readFile(resolve(INPUT_DIRECTORY, `${font.postScriptName}.ttf`))
+async function writeSubset(fontName: string, characters: string, suffix = ''): Promise<void> {
+  const source = await readFile(resolve(INPUT_DIRECTORY, `${fontName}.ttf`))
   const subset = await subsetFont(source, characters, SUBSET_OPTIONS)
-  await writeFile(resolve(OUTPUT_DIRECTORY, `${font.postScriptName}.woff2`), subset)
+  await writeFile(resolve(OUTPUT_DIRECTORY, `${fontName}${suffix}.woff2`), subset)
 }
+
+await writeSubset(fonts.regular.postScriptName, ENGLISH_CHARACTERS + VIETNAMESE_CHARACTERS)
+await writeSubset(fonts.bold.postScriptName, ENGLISH_CHARACTERS + VIETNAMESE_CHARACTERS)
+await writeSubset(fonts.mono.postScriptName, CODE_CHARACTERS)
+await writeSubset(fonts.mono.postScriptName, TIME_CHARACTERS, '-Digits')

@@ -18,7 +18,16 @@
   font-family: 'Martian Mono';
   font-weight: 600;
   font-display: swap;
-  src: url('./fonts/MartianMono-SemiBold.woff2');
+  src: url('./fonts/MartianMono-SemiBold.woff2?no-inline');
+}
+
+/* A room shows only times in this font, so only the digits are inlined. The last rule wins. */
+@font-face {
+  font-family: 'Martian Mono';
+  font-weight: 600;
+  font-display: swap;
+  src: url('./fonts/MartianMono-SemiBold-Digits.woff2');
+  unicode-range: U+0020, U+0030-003A;
 }
 
 /* The browser downloads these only for a Latin character that the subsets lack. */

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import markUrl from '../../../assets/mark.svg'
+import markUrl from '../../../assets/mark.svg?no-inline'
 
 export function Mark({ size }: { size: number }): ReactNode {
   return <img src={markUrl} alt="" width={size} height={size} />
