@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit'
+import { Mutex, noop } from 'es-toolkit'
 import * as z from 'zod/mini'
 import { protocolErrorSchema, type ProtocolError, type Result } from '../../shared/protocol/errors'
 import type { RequestName, RequestPayload, ResponseData } from '../../shared/protocol/events'
@@ -70,11 +70,18 @@ export class RoomConnection {
   /** Reconnects to the same room with `token`. Null disconnects and forgets the room. */
   setToken(token: string | null): void {
     if (token === this.token) return
+    if (this.token !== null) this.socket.disconnect()
     this.token = token
     this.socket.auth = { token }
     this.store.updateState({ accessError: null })
     if (token === null) this.followRoom(null)
-    this.reopenSocket()
+    else this.socket.connect()
+  }
+
+  /** Starts the transport's handshake while the first token is still being requested. */
+  openTransport(): void {
+    // With a callback, Socket.IO does not retry a failed attempt.
+    this.socket.io.open(noop)
   }
 
   sendRequest<Name extends RequestName>(

@@ -82,6 +82,7 @@ export function useJoin({ linkCode, onJoined, onPairTv, onCodeScanned }: JoinOpt
     const code = validateCode(codeText)
     const displayName = needsName ? nameInput.validateValue(displayNameSchema) : undefined
     if (code === null || displayName === null) return
+    if (!user) connection.openTransport()
     if (displayName) await saveGuestName(sessions, displayName)
 
     const password = passwordInput.field.value || undefined
