@@ -26,6 +26,7 @@ export const playlistsMigration: Migration = {
       },
       TABLE_OPTIONS
     )
+    // With `searchName` in the index, a public search reads only the rows that match.
     // MySQL filters within an index on a forward scan only, so the index has the search's order.
     await ensureIndex(queryInterface, 'playlists', [
       'isPublic',
