@@ -2,7 +2,7 @@ import { act, renderHook, screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 import { useQrCodeOutput } from '../src/platform/useQrCodeOutput.android'
 import { launchApp, launchInRoom, pressButton, pressControl, server, typeText } from './support/app'
-import { setAppState } from './support/device'
+import { openLink, setAppState } from './support/device'
 import { cameraState, scanQrCode } from './support/fake-camera'
 import { createParty, SONG_A } from './support/room'
 import { requestSignInLink, signInByEmail } from './support/sign-in'
@@ -171,6 +171,16 @@ describe('pair link', () => {
     await pressButton('Connect TV')
     await screen.findByText('TV connected')
     expect((await host.fetchSnapshot()).displays).toHaveLength(1)
+  })
+
+  test('a host who left the room rejoins it by pairing', async () => {
+    const host = await server.createRoom()
+    await launchInRoom(host)
+    await host.runCommand('room:leave')
+    await screen.findByText('Join again')
+    openLink((await connectTv()).url)
+    await pressButton('Connect TV')
+    expect(await screen.findByText('TV connected')).toBeVisible()
   })
 
   test('it returns to the confirmation after sign-in and creating a room', async () => {

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react'
 import { formatPairCode } from '../../shared/codes'
 import { hasErrorCode, RefusalError } from '../../shared/protocol/errors'
 import type { RoomSummary } from '../../shared/protocol/rooms'
+import { isActiveMember } from '../../shared/room/members'
 import type { ButtonAction, Notice } from '../action'
 import { usePublicConfig } from '../api/usePublicConfig'
 import type { RoomConnection } from '../connection/room-connection'
@@ -54,12 +55,18 @@ export interface PairTv {
   confirmation: PairConfirmation | null
 }
 
+function isHostInRoom(connection: RoomConnection, { id, hostId }: RoomSummary): boolean {
+  const { snapshot, accessError } = connection.store.getState()
+  if (snapshot?.room.id !== id || accessError) return false
+  return snapshot.members.some(member => member.userId === hostId && isActiveMember(member))
+}
+
 async function pairDisplay(
   connection: RoomConnection,
   room: RoomSummary,
   pairCode: string
 ): Promise<void> {
-  if (connection.store.getState().roomId !== room.id) {
+  if (!isHostInRoom(connection, room)) {
     const joinResult = await connection.joinRoom({ code: room.code })
     if (!joinResult.ok) throw new RefusalError(joinResult.error)
   }
