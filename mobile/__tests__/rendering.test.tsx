@@ -86,6 +86,18 @@ describe('layout', () => {
     expect(screen.getByText('Playing')).toBeVisible()
   })
 
+  test('on a short screen, Search hides the playback controls but not "You\'re next"', async () => {
+    const { guest } = await createPlayingParty()
+    await guest.addSong(SONG_B.videoId)
+    setWindowSize({ width: 320, height: 568 })
+    await launchInRoom(guest)
+    expect(screen.getByLabelText('Pause')).toBeVisible()
+    await openTab('Search')
+    await screen.findByLabelText('Search songs')
+    expect(screen.queryByLabelText('Pause')).not.toBeOnTheScreen()
+    expect(screen.getByText("You're next")).toBeVisible()
+  })
+
   test('the keyboard takes the space of the dock and the tabs', async () => {
     const { guest } = await createPlayingParty()
     await launchInRoom(guest)

@@ -2,10 +2,11 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { RoomTabParamList } from '../../navigation/routes'
-import { commonStyles } from '../../ui/theme'
+import { commonStyles, radii, spacing } from '../../ui/theme'
 import { useIsKeyboardVisible } from '../../ui/useIsKeyboardVisible'
 import { useLayout } from '../../ui/useLayout'
 import { MembersPanel } from '../members/MembersPanel'
+import { NextSingerBanner } from '../playback/NextSingerBanner'
 import { NowPlayingDock } from '../playback/NowPlayingDock'
 import { QueuePanel } from '../queue/QueuePanel'
 import { SearchPanel } from '../search/SearchPanel'
@@ -15,13 +16,16 @@ const Tab = createBottomTabNavigator<RoomTabParamList>()
 
 /** In a wide window, the queue leaves the tabs and stays beside them. */
 export function RoomTabs({ pendingCount }: { pendingCount: number }): ReactElement {
-  const { isWide } = useLayout()
+  const { isWide, isShort } = useLayout()
   const isKeyboardVisible = useIsKeyboardVisible()
 
   function renderTabBar(props: BottomTabBarProps): ReactElement {
+    // A short screen needs the dock's height for search results.
+    const isDockCollapsed = isShort && props.state.routes[props.state.index]?.name === 'Search'
+    const dock = isDockCollapsed ? <NextSingerBanner style={styles.banner} /> : <NowPlayingDock />
     return (
       <View style={isKeyboardVisible && styles.hidden}>
-        {!isWide && <NowPlayingDock />}
+        {!isWide && dock}
         <RoomTabBar {...props} pendingCount={pendingCount} />
       </View>
     )
@@ -52,5 +56,6 @@ export function RoomTabs({ pendingCount }: { pendingCount: number }): ReactEleme
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   scene: { backgroundColor: 'transparent' },
+  banner: { marginHorizontal: spacing.md, marginBottom: spacing.sm, borderRadius: radii.capsule },
   hidden: { display: 'none' }
 })
