@@ -1,8 +1,8 @@
 import { Suspense, type ReactNode } from 'react'
 import { useTranslate } from '../../client/i18n/useTranslate'
 import { ErrorBoundary } from './ErrorBoundary'
+import { ReloadPrompt } from './ReloadPrompt'
 import { Sheet } from './Sheet'
-import { ErrorState } from './StateMessage'
 
 interface SheetBoundaryProps {
   onClose: () => void
@@ -15,7 +15,7 @@ export function SheetBoundary({ onClose, children }: SheetBoundaryProps): ReactN
   const translate = useTranslate()
   const errorSheet = (
     <Sheet title={translate('web.crash.title')} onClose={onClose}>
-      <ErrorState message={translate('errors.offline')} onRetry={() => location.reload()} />
+      <ReloadPrompt />
     </Sheet>
   )
   return (

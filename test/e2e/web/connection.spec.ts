@@ -71,3 +71,15 @@ test('a sheet that cannot be downloaded says so, and Retry opens it', async ({
 
   await expect(room.page.getByLabel('Room code')).toHaveText(guest.roomCode)
 })
+
+test('a sheet whose code a deployment has replaced does not blame the network', async ({
+  guest,
+  openRoom
+}) => {
+  const room = await openRoom(guest)
+  await room.page.route('**/assets/InviteSheet-*', route => route.fulfill({ status: 404 }))
+
+  await room.getButton('Invite').click()
+
+  await expect(room.page.getByRole('alert')).toContainText('Something went wrong')
+})
