@@ -34,3 +34,6 @@ export async function sendPlaylistChange<Definition extends Route>(
 export function createPlaylistFilter(playlistId: string): { queryKey: unknown[] } {
   return { queryKey: [playlistRoutes.getPlaylist.path, { playlistId }] }
 }
+
+/** The prefix of the query keys that hold the playlist saved from each recap. */
+export const SAVED_RECAP_QUERY_KEY = 'savedRecap'

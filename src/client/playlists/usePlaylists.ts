@@ -7,7 +7,11 @@ import { useTranslate } from '../i18n/useTranslate'
 import { useIsPremium } from '../premium/useIsPremium'
 import { useClient } from '../useClient'
 import { reportPlaylistLimit } from './playlist-limit'
-import { createPlaylistFilter, sendPlaylistChange } from './playlist-requests'
+import {
+  createPlaylistFilter,
+  SAVED_RECAP_QUERY_KEY,
+  sendPlaylistChange
+} from './playlist-requests'
 import type { PlaylistRow } from './playlist-rows'
 import { usePlaylistRows, type PlaylistRows } from './usePlaylistRows'
 
@@ -36,6 +40,7 @@ async function deletePlaylist(client: Client, { id, name }: PlaylistRow): Promis
   if (!isConfirmed) return
   await sendPlaylistChange(client, playlistRoutes.deletePlaylist, { playlistId: id })
   client.queryClient.removeQueries(createPlaylistFilter(id))
+  client.queryClient.removeQueries({ queryKey: [SAVED_RECAP_QUERY_KEY] })
   client.platform.showToast(translate('playlists.deletion.done'), 'success')
 }
 

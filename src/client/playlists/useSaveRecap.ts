@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { skipToken, useQuery } from '@tanstack/react-query'
 import { hasErrorCode } from '../../shared/protocol/errors'
 import { playlistRoutes, type Playlist } from '../../shared/protocol/playlists'
 import { roomRoutes } from '../../shared/protocol/rooms'
@@ -8,7 +8,7 @@ import { useTranslate } from '../i18n/useTranslate'
 import { useUser } from '../session/useUser'
 import { useClient } from '../useClient'
 import { reportPlaylistLimit } from './playlist-limit'
-import { sendPlaylistChange } from './playlist-requests'
+import { SAVED_RECAP_QUERY_KEY, sendPlaylistChange } from './playlist-requests'
 
 interface SaveRecapOptions {
   roomId: string
@@ -30,13 +30,23 @@ export interface SaveRecap {
 export function useSaveRecap({ roomId, onSignIn, onUpgrade }: SaveRecapOptions): SaveRecap {
   const client = useClient()
   const translate = useTranslate()
-  const isSignedIn = useUser()?.isAnonymous === false
+  const user = useUser()
+  const isSignedIn = user?.isAnonymous === false
   const { data } = useApiQuery(roomRoutes.getRecap, { roomId }, { staleTime: Infinity })
-  const [result, setResult] = useState<{ playlist: Playlist; truncatedCount: number }>()
+  // The web client unmounts the recap to show the playlist, so the query cache holds the result.
+  const resultKey = [SAVED_RECAP_QUERY_KEY, roomId, user?.id]
+  const { data: result } = useQuery<{ playlist: Playlist; truncatedCount: number }>({
+    queryKey: resultKey,
+    queryFn: skipToken
+  })
 
   const saveTask = useAsyncTask(async (name: string) => {
     try {
-      setResult(await sendPlaylistChange(client, playlistRoutes.createPlaylist, { name, roomId }))
+      const response = await sendPlaylistChange(client, playlistRoutes.createPlaylist, {
+        name,
+        roomId
+      })
+      client.queryClient.setQueryData(resultKey, response)
       client.platform.showToast(translate('playlists.recap.saved', { name }), 'success')
     } catch (error) {
       if (!hasErrorCode(error, 'playlistLimitReached')) throw error

@@ -47,6 +47,23 @@ test('acceptance check 11: End night and Save as playlist keeps the 6 played son
   await expect(room.page.getByText(/^Song \d$/)).toHaveText(listSongTitles(6))
 })
 
+test('after Back from its playlist, a recap does not offer a second save', async ({
+  server,
+  host,
+  openRoom
+}) => {
+  await playSongs(server, host, 1)
+  const room = await openRoom(host)
+  await host.runCommand('room:end')
+  await clickButton(room.page, 'Save as playlist')
+  await clickButton(room.page, 'Open playlist')
+  await expect(room.page.getByText('1 song · Private')).toBeVisible()
+
+  await room.page.goBack()
+
+  await expect(room.getButton('Open playlist')).toBeVisible()
+})
+
 test('a search result is saved to a new playlist', async ({ host, library, openRoom }) => {
   const room = await openRoom(host)
   await room.openTab('Search')
