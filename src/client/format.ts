@@ -22,3 +22,7 @@ export function formatMinutes(translate: TFunction, totalMinutes: number): strin
 export function formatSongTitle(translate: TFunction, title: string): string {
   return title || translate('common.videoUnavailable')
 }
+
+export function formatInitial(name: string): string {
+  return Array.from(name.toUpperCase())[0] ?? ''
+}

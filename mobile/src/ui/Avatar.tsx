@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { formatInitial } from '../../../src/client/format'
 import { Text } from './Text'
 import { colors, radii } from './theme'
 
@@ -9,11 +10,10 @@ interface AvatarProps {
 }
 
 export function Avatar({ name, color }: AvatarProps): ReactElement {
-  const [initial] = Array.from(name.toUpperCase())
   return (
     <View aria-hidden style={[styles.avatar, { backgroundColor: color }]}>
       <Text variant="subtitle" color={colors.onAccent} allowFontScaling={false}>
-        {initial}
+        {formatInitial(name)}
       </Text>
     </View>
   )

@@ -12,7 +12,6 @@ import { useClient } from '../useClient'
 export interface RecentRoomRow {
   id: string
   name: string
-  code: string
   /** An ended room opens its recap. */
   isEnded: boolean
   statusLabel: string
@@ -52,14 +51,14 @@ export function useHome(): Home {
   const storedRooms = useStoredRooms(user?.id, data?.rooms)
   const rooms = user ? (data?.rooms ?? storedRooms) : []
 
-  function createRow({ id, name, code, state, hostId, createdAt }: RoomSummary): RecentRoomRow {
+  function createRow({ id, name, state, hostId, createdAt }: RoomSummary): RecentRoomRow {
     const role = translate(hostId === user?.id ? 'room.roles.host' : 'room.roles.guest')
     const date = new Date(createdAt).toLocaleDateString(i18n.language, {
       month: 'short',
       day: 'numeric'
     })
     const statusLabel = translate(`common.home.roomStates.${state}`)
-    return { id, name, code, isEnded: state === 'ended', statusLabel, detail: `${role} · ${date}` }
+    return { id, name, isEnded: state === 'ended', statusLabel, detail: `${role} · ${date}` }
   }
 
   return {

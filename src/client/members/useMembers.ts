@@ -21,8 +21,6 @@ export interface MemberRow {
   /** The user id. */
   id: string
   name: string
-  /** The first character of `name`, for the avatar. */
-  initial: string
   color: string
   role: Role
   roleLabel: string
@@ -62,7 +60,6 @@ function createMemberRows(translate: TFunction, members: Member[], ownMember: Me
     .map(({ userId, name, role }) => ({
       id: userId,
       ...(labels.get(userId) ?? { name, color: colors.textSecondary }),
-      initial: Array.from(name)[0]?.toUpperCase() ?? '',
       role,
       roleLabel: translate(`room.roles.${role}`),
       isOwn: userId === ownMember.userId,

@@ -4,11 +4,14 @@ import type { EntryStatus, Member, QueueEntry } from '../../shared/protocol/room
 import { compareByPosition, selectRecentlyFinishedEntries } from '../../shared/room/entries'
 import { canCancelEntry, hasPermission } from '../../shared/room/permissions'
 import type { RowAction } from '../action'
-import { formatClockDuration, formatMinutes, formatSongTitle } from '../format'
+import { formatMinutes, formatSongTitle } from '../format'
 import { createSingerLabeler } from '../room/singer-label'
 
 export type EntryActionId =
   'approve' | 'reject' | 'moveToTop' | 'moveUp' | 'moveDown' | 'cancel' | 'findVersion'
+
+/** The actions that a row shows as buttons, as well as in its menu. */
+export const BUTTON_ACTION_IDS: EntryActionId[] = ['approve', 'reject', 'findVersion']
 
 export interface QueueRow {
   id: string
@@ -16,7 +19,6 @@ export interface QueueRow {
   title: string
   /** Empty when the video no longer exists. */
   thumbUrl: string
-  durationLabel: string
   singerName: string
   singerColor: string
   isOwn: boolean
@@ -82,7 +84,6 @@ export function createQueueRows(
       videoId: entry.videoId,
       title: formatSongTitle(translate, entry.title),
       thumbUrl: entry.thumbUrl,
-      durationLabel: formatClockDuration(entry.durationSec),
       singerName: singer.name,
       singerColor: singer.color,
       isOwn: entry.addedBy === ownMember.userId,

@@ -18,7 +18,6 @@ export interface RecapStatistic {
 
 export interface RecapSongRow {
   id: string
-  videoId: string
   title: string
   thumbUrl: string
   durationLabel: string
@@ -59,10 +58,9 @@ function createStatistics(
 }
 
 function createSongRow(translate: TFunction, entry: QueueEntry): RecapSongRow {
-  const { id, videoId, thumbUrl, singerName, score } = entry
+  const { id, thumbUrl, singerName, score } = entry
   return {
     id,
-    videoId,
     title: formatSongTitle(translate, entry.title),
     thumbUrl,
     durationLabel: formatClockDuration(entry.durationSec),

@@ -5,7 +5,6 @@ import { useClient } from '../useClient'
 import { useSnapshot } from './useSnapshot'
 
 export interface Invite {
-  roomName: string
   roomCode: string
   /** The content of the QR code. */
   joinUrl: string
@@ -27,7 +26,6 @@ export function useInvite(): Invite | null {
   const joinUrl = createJoinUrl(publicUrl, roomCode)
   const passwordNote = room.hasPassword ? translate('room.invite.passwordNote') : null
   return {
-    roomName,
     roomCode,
     joinUrl,
     shareMessage: translate('room.invite.shareMessage', { roomName, roomCode, joinUrl }),

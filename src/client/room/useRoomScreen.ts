@@ -1,6 +1,5 @@
 import { useEffect } from 'react'
 import { RefusalError } from '../../shared/protocol/errors'
-import { isActiveMember } from '../../shared/room/members'
 import { useDebouncedValue } from '../hooks/useDebouncedValue'
 import { translateError } from '../i18n/translate-error'
 import { useTranslate } from '../i18n/useTranslate'
@@ -24,12 +23,9 @@ export interface RoomScreenState {
   deniedMessage: string | null
   /** The room's code, for a user who left it and may join again. */
   rejoinCode: string | null
-  /** "Reconnecting…" while the connection is down. */
-  connectionBanner: string | null
+  isReconnecting: boolean
   roomName: string
-  roomCode: string
   isHost: boolean
-  memberCount: number
   /** The number of songs that this user can approve. */
   pendingCount: number
 }
@@ -44,8 +40,6 @@ export function useRoomScreen({ roomId, isFocused = true }: RoomScreenOptions): 
   const canApprove = usePermission('approveEntries')
   const roomState = useSnapshot(({ room }) => (room.id === roomId ? room.state : undefined))
   const roomName = useSnapshot(({ room }) => room.name) ?? ''
-  const roomCode = useSnapshot(({ room }) => room.code) ?? ''
-  const memberCount = useSnapshot(({ members }) => members.filter(isActiveMember).length) ?? 0
   const pendingCount =
     useSnapshot(({ entries }) =>
       canApprove ? entries.filter(entry => entry.status === 'pending').length : 0
@@ -67,11 +61,9 @@ export function useRoomScreen({ roomId, isFocused = true }: RoomScreenOptions): 
     status,
     deniedMessage: accessError && translateError(translate, new RefusalError(accessError)),
     rejoinCode,
-    connectionBanner: isReconnecting ? translate('common.reconnecting') : null,
+    isReconnecting,
     roomName,
-    roomCode,
     isHost: role === 'host',
-    memberCount,
     pendingCount
   }
 }

@@ -18,9 +18,7 @@ export interface SearchRow {
   /** "Already queued"; the song can still be added again. */
   queuedLabel: string | null
   addState: AddState
-  /** The button's text: "Add" or "Added". */
-  addLabel: string
-  /** `addLabel` with the title, for screen readers. */
+  /** "Add" or "Added" with the title, for screen readers. */
   addAccessibilityLabel: string
   canAdd: boolean
 }
@@ -43,7 +41,6 @@ export function useSearchRows(videos: Video[]): SearchRow[] {
         durationLabel: formatClockDuration(durationSec),
         queuedLabel: queuedVideoIds.has(videoId) ? translate('room.search.alreadyQueued') : null,
         addState,
-        addLabel,
         addAccessibilityLabel: `${addLabel} ${title}`,
         canAdd: isOnline && addState === 'idle'
       }

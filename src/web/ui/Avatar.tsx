@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react'
+import { formatInitial } from '../../client/format'
 import styles from './Avatar.module.css'
 
 export function Avatar({ name, color }: { name: string; color: string }): ReactNode {
-  const [initial] = name
   return (
     <span aria-hidden className={styles.avatar} style={{ background: color }}>
-      {initial}
+      {formatInitial(name)}
     </span>
   )
 }

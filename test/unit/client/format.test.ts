@@ -1,5 +1,10 @@
 import { expect, test } from 'vitest'
-import { formatClockDuration, formatMinutes, formatSongTitle } from '../../../src/client/format'
+import {
+  formatClockDuration,
+  formatInitial,
+  formatMinutes,
+  formatSongTitle
+} from '../../../src/client/format'
 import { translateError } from '../../../src/client/i18n/translate-error'
 import { createRefusal, RefusalError } from '../../../src/shared/protocol/errors'
 import { translate } from './translate'
@@ -30,4 +35,11 @@ test.each([
   ['an exception', new TypeError('x is undefined'), 'Something went wrong. Try again.']
 ])('%s has a text for the user', (_name, error, expectedText) => {
   expect(translateError(translate, error)).toBe(expectedText)
+})
+
+test.each([
+  ['đức', 'Đ'],
+  ['🎤 An', '🎤']
+])('the initial of "%s" is "%s"', (name, expectedInitial) => {
+  expect(formatInitial(name)).toBe(expectedInitial)
 })

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react'
 import { useTranslate } from '../../../../src/client/i18n/useTranslate'
+import { useIsPremium } from '../../../../src/client/premium/useIsPremium'
 import type { EntryActionId } from '../../../../src/client/queue/queue-rows'
 import { useQueue } from '../../../../src/client/queue/useQueue'
-import { useUser } from '../../../../src/client/session/useUser'
-import { hasPremium } from '../../../../src/shared/protocol/accounts'
 import type { RootScreenProps } from '../../navigation/routes'
 import { useAutoClose } from '../../navigation/useCloseRoute'
 import { useRoomNavigation } from '../../navigation/useRoomNavigation'
@@ -38,12 +37,12 @@ export function EntryMenuSheet({
   route
 }: RootScreenProps<'EntryMenu'>): ReactElement | null {
   const translate = useTranslate()
-  const user = useUser()
+  const isPremium = useIsPremium()
   const queue = useQueue(useRoomNavigation())
   const rows = [queue.playingRow, ...queue.pendingRows, ...queue.queuedRows, ...queue.finishedRows]
   const row = rows.find(candidate => candidate?.id === route.params.entryId)
   useAutoClose(!row)
-  if (!row || !user) return null
+  if (!row) return null
 
   return (
     <Sheet title={row.title}>
@@ -58,7 +57,7 @@ export function EntryMenuSheet({
             key={id}
             icon={ACTION_ICONS[id]}
             title={label}
-            trailing={id === 'moveToTop' && !hasPremium(user) && <PremiumBadge />}
+            trailing={id === 'moveToTop' && !isPremium && <PremiumBadge />}
             isDestructive={isDestructive}
             disabled={queue.isDisabled}
             onPress={() => queue.runEntryAction(row.id, id)}

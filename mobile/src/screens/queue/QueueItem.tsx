@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native'
 import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useTranslate } from '../../../../src/client/i18n/useTranslate'
-import type { EntryActionId, QueueRow } from '../../../../src/client/queue/queue-rows'
+import {
+  BUTTON_ACTION_IDS,
+  type EntryActionId,
+  type QueueRow
+} from '../../../../src/client/queue/queue-rows'
 import { Badge } from '../../ui/Badge'
 import { Button } from '../../ui/Button'
 import { DragHandle } from '../../ui/DragHandle'
@@ -18,7 +22,6 @@ const STATUS_COLORS: Partial<Record<QueueRow['status'], string>> = {
   rejected: colors.danger,
   unavailable: colors.danger
 }
-const BUTTON_ACTION_IDS: EntryActionId[] = ['approve', 'reject', 'findVersion']
 const MOVE_ACTION_IDS: EntryActionId[] = ['moveUp', 'moveDown']
 
 interface QueueItemProps {

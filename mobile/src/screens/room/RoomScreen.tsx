@@ -41,7 +41,7 @@ export function RoomScreen({ navigation, route }: RootScreenProps<'Room'>): Reac
       header={isReady ? <RoomHeader room={room} /> : <Header title={translate('common.appName')} />}
       isScrollable={false}
     >
-      {!!room.connectionBanner && <ReconnectingBanner />}
+      {room.isReconnecting && <ReconnectingBanner />}
       {status === 'loading' && <LoadingState />}
       {!!room.deniedMessage && (
         <AccessDenied message={room.deniedMessage} rejoinCode={room.rejoinCode} />

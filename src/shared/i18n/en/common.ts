@@ -4,7 +4,6 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
-  continue: 'Continue',
   dismiss: 'Dismiss',
   done: 'Done',
   goHome: 'Go to Home',

@@ -189,7 +189,6 @@ export const room = {
     title: 'Pair TV',
     instructions: 'Open {{address}} in the TV’s browser, or the Songround app on Android TV.',
     scanHint: 'Point the camera at the QR code on the TV',
-    typeCode: 'Type the code instead',
     codeLabel: 'Pair code',
     codePlaceholder: 'ABCD 2345',
     submitCode: 'Find TV',

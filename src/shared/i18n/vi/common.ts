@@ -6,7 +6,6 @@ export const common: typeof english = {
   back: 'Quay lại',
   cancel: 'Hủy',
   close: 'Đóng',
-  continue: 'Tiếp tục',
   dismiss: 'Ẩn',
   done: 'Xong',
   goHome: 'Về trang chủ',

@@ -194,7 +194,6 @@ export const room: typeof english = {
     instructions:
       'Mở {{address}} trong trình duyệt của TV, hoặc mở ứng dụng Songround trên Android TV.',
     scanHint: 'Hướng camera vào mã QR trên TV',
-    typeCode: 'Nhập mã thay vì quét',
     codeLabel: 'Mã ghép nối',
     codePlaceholder: 'ABCD 2345',
     submitCode: 'Tìm TV',

@@ -1,7 +1,11 @@
 import { Ellipsis } from 'lucide-react'
 import { memo, type ReactNode } from 'react'
 import { useTranslate } from '../../../client/i18n/useTranslate'
-import type { EntryActionId, QueueRow } from '../../../client/queue/queue-rows'
+import {
+  BUTTON_ACTION_IDS,
+  type EntryActionId,
+  type QueueRow
+} from '../../../client/queue/queue-rows'
 import { Badge } from '../../ui/Badge'
 import { Button } from '../../ui/Button'
 import { IconButton } from '../../ui/IconButton'
@@ -14,7 +18,6 @@ const STATUS_TONES: Partial<Record<QueueRow['status'], Tone>> = {
   rejected: 'danger',
   unavailable: 'danger'
 }
-const BUTTON_ACTION_IDS: EntryActionId[] = ['approve', 'reject', 'findVersion']
 
 interface QueueItemProps {
   row: QueueRow

@@ -23,7 +23,7 @@ export function RoomLayout({ room }: { room: RoomScreenState }): ReactNode {
     <div className={styles.room}>
       <RoomHeader roomName={room.roomName} />
       <main className={styles.column}>
-        {room.connectionBanner && <ReconnectingBanner />}
+        {room.isReconnecting && <ReconnectingBanner />}
         <RoomNotices />
         <div className={styles.panes}>
           {isWide && (

@@ -18,7 +18,7 @@ export function RoomScreen({ roomId }: { roomId: string }): ReactNode {
 
   return (
     <Screen title={translate('web.room')} backHref="/">
-      {room.connectionBanner && <ReconnectingBanner />}
+      {room.isReconnecting && <ReconnectingBanner />}
       {deniedMessage ? (
         <EmptyState icon={UserX} message={deniedMessage}>
           {rejoinCode && (
