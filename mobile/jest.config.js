@@ -20,5 +20,6 @@ module.exports = {
       '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js'
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  maxWorkers: 2,
   testTimeout: 90_000
 }
