@@ -1,12 +1,20 @@
 import type { TFunction } from 'i18next'
-import { createRefusal } from '../../shared/protocol/errors'
+import { hasErrorCode, type ErrorCode } from '../../shared/protocol/errors'
 import type { QueueEntry, Recap } from '../../shared/protocol/room-state'
 import { roomRoutes } from '../../shared/protocol/rooms'
 import { getLoadState, type LoadState } from '../api/load-state'
 import { useApiQuery } from '../api/useApiQuery'
 import { formatClockDuration, formatMinutes, formatSongTitle } from '../format'
+import { translateError } from '../i18n/translate-error'
 import { useTranslate } from '../i18n/useTranslate'
 import { useUser } from '../session/useUser'
+
+const NON_RETRYABLE_ERROR_CODES: ErrorCode[] = [
+  'notMember',
+  'removedFromRoom',
+  'roomNotFound',
+  'roomNotEnded'
+]
 
 export interface RecapStatistic {
   id: 'songCount' | 'timeSung' | 'topSinger' | 'topSong'
@@ -26,6 +34,10 @@ export interface RecapSongRow {
 }
 
 export interface RecapState extends LoadState {
+  /** When false, nothing loads and the view leads to sign-in. */
+  hasSession: boolean
+  /** Why the server refuses the recap. The view shows it with a link to Home instead of Retry. */
+  deniedMessage: string | null
   roomName: string
   /** The top singer and top song are omitted when the night had none. */
   statistics: RecapStatistic[]
@@ -69,13 +81,21 @@ function createSongRow(translate: TFunction, entry: QueueEntry): RecapSongRow {
   }
 }
 
+function getDeniedMessage(translate: TFunction, error: unknown): string | null {
+  // `roomId` is the only input, so `invalidRequest` means a malformed link.
+  if (hasErrorCode(error, 'invalidRequest')) return translate('errors.roomNotFound')
+  return hasErrorCode(error, ...NON_RETRYABLE_ERROR_CODES) ? translateError(translate, error) : null
+}
+
 export function useRecap(roomId: string): RecapState {
   const translate = useTranslate()
   const user = useUser()
-  const { data, error, isFetching, refetch } = useApiQuery(roomRoutes.getRecap, { roomId })
-  const loadError = user ? error : createRefusal('notMember')
+  const query = useApiQuery(roomRoutes.getRecap, { roomId })
+  const { data } = query
   return {
-    ...getLoadState(translate, { data, error: loadError, isFetching, refetch }),
+    ...getLoadState(translate, query),
+    hasSession: user !== null,
+    deniedMessage: getDeniedMessage(translate, query.error),
     roomName: data?.room.name ?? '',
     statistics: data ? createStatistics(translate, data.recap) : [],
     songRows: data?.playedEntries.map(entry => createSongRow(translate, entry)) ?? [],

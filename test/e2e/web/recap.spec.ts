@@ -27,3 +27,24 @@ test('an ended room among the recent rooms opens its recap', async ({ host, gues
 
   await expect(page.getByText('No song was sung to the end')).toBeVisible()
 })
+
+test('a recap leads a signed-out visitor to sign-in', async ({ host, openPage }) => {
+  await host.runCommand('room:end')
+  const recapPath = `/rooms/${host.roomId}/recap`
+  const page = await openPage(recapPath)
+
+  await page.getByRole('link', { name: 'Sign in' }).click()
+
+  await expect(page).toHaveURL(url => url.searchParams.get('returnPath') === recapPath)
+})
+
+test('a recap offers a non-member Home instead of Retry', async ({ server, host, openPage }) => {
+  await host.runCommand('room:end')
+  const session = await server.createGuestSession('Binh')
+
+  const page = await openPage(`/rooms/${host.roomId}/recap`, { session })
+
+  await expect(page.getByText('You are not in this room')).toBeVisible()
+  await expect(page.getByRole('link', { name: 'Home' })).toHaveAttribute('href', '/')
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeHidden()
+})

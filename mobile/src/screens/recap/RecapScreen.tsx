@@ -14,7 +14,9 @@ import { Screen } from '../../ui/Screen'
 import { SongRow } from '../../ui/SongRow'
 import { Text } from '../../ui/Text'
 import { colors, commonStyles } from '../../ui/theme'
+import { SignInPrompt } from '../account/SignInPrompt'
 import { SaveRecapButton } from '../playlists/SaveRecapButton'
+import { AccessDenied } from '../room/AccessDenied'
 import { RecapSummary } from './RecapSummary'
 
 function renderSong({ item }: { item: RecapSongRow }): ReactElement {
@@ -32,6 +34,25 @@ export function RecapScreen({ navigation, route }: RootScreenProps<'Recap'>): Re
   const translate = useTranslate()
   const { roomId } = route.params
   const recap = useRecap(roomId)
+  const header = <Header title={translate('room.recap.title')} />
+  if (!recap.hasSession) {
+    return (
+      <Screen header={header}>
+        <SignInPrompt
+          message={translate('room.recap.signInPrompt')}
+          returnPath={`/rooms/${roomId}/recap`}
+        />
+      </Screen>
+    )
+  }
+  if (recap.deniedMessage) {
+    return (
+      <Screen header={header}>
+        <AccessDenied message={recap.deniedMessage} rejoinCode={null} />
+      </Screen>
+    )
+  }
+
   const emptyState = recap.emptyMessage ? (
     <EmptyState icon={MusicIcon} message={recap.emptyMessage}>
       <Button label={translate('common.goHome')} onPress={navigation.popToTop} />
@@ -39,7 +60,7 @@ export function RecapScreen({ navigation, route }: RootScreenProps<'Recap'>): Re
   ) : null
   return (
     <Screen
-      header={<Header title={translate('room.recap.title')} />}
+      header={header}
       footer={recap.songRows.length > 0 && <SaveRecapButton roomId={roomId} />}
       isScrollable={false}
     >

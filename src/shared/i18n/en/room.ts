@@ -286,6 +286,7 @@ export const room = {
     topSong: 'Top-scoring song',
     topSongDetail: '{{singerName}} · {{score}} points',
     songs: 'Songs of the night',
+    signInPrompt: 'Only people who were in this room can see its recap. Sign in if you were there.',
     empty: 'No song was sung to the end this time.'
   }
 }

@@ -289,6 +289,8 @@ export const room: typeof english = {
     topSong: 'Bài điểm cao nhất',
     topSongDetail: '{{singerName}} · {{score}} điểm',
     songs: 'Các bài trong buổi hát',
+    signInPrompt:
+      'Chỉ người đã vào phòng mới xem được tổng kết. Hãy đăng nhập nếu bạn đã tham gia.',
     empty: 'Lần này chưa có bài nào được hát trọn.'
   }
 }
