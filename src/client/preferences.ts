@@ -8,12 +8,14 @@ interface Preferences {
   language: Language
   user: User
   recentRooms: { userId: string; rooms: RoomSummary[] }
+  lastRating: { userId: string; entryId: string; stars: number }
 }
 
 const preferenceSchemas: { [Name in keyof Preferences]: z.ZodMiniType<Preferences[Name]> } = {
   language: z.enum(LANGUAGES),
   user: userSchema,
-  recentRooms: z.object({ userId: z.string(), rooms: z.array(roomSummarySchema) })
+  recentRooms: z.object({ userId: z.string(), rooms: z.array(roomSummarySchema) }),
+  lastRating: z.object({ userId: z.string(), entryId: z.string(), stars: z.number() })
 }
 
 /** Returns null for a value that is missing, unreadable or invalid. */

@@ -5,14 +5,14 @@ import type { ControlButton } from '../action'
 import { formatSongTitle } from '../format'
 import { useTranslate } from '../i18n/useTranslate'
 import { useServerTime } from '../playback/useServerTime'
-import type { RoomDraft } from '../room/room-draft'
+import type { OwnRating } from '../room/room-draft'
 import { sendCommand } from '../room/send-command'
 import { createSingerLabeler } from '../room/singer-label'
 import { useIsOnline, useSnapshot } from '../room/useSnapshot'
 import { useUser } from '../session/useUser'
 import { useClient } from '../useClient'
-import { useStore } from '../useStore'
 import { findRatedEntry } from './useRatingSheet'
+import { useSavedRating } from './useSavedRating'
 
 const STAR_COUNTS = [1, 2, 3, 4, 5]
 
@@ -48,14 +48,14 @@ export function useRating(prompt?: string): Rating | null {
   const members = useSnapshot(snapshot => snapshot.members) ?? []
   const phaseEndsAt = useSnapshot(({ room }) => room.phaseEndsAt) ?? 0
   const serverTime = useServerTime(entry !== undefined)
-  const savedRating = useStore(client.roomDraft, draft => draft.rating)
-  const [pendingRating, setPendingRating] = useState<RoomDraft['rating']>(null)
+  const { savedRating, saveRating } = useSavedRating()
+  const [pendingRating, setPendingRating] = useState<OwnRating | null>(null)
   if (!entry) return null
 
   async function submitRating(entryId: string, stars: number): Promise<void> {
     const rating = { entryId, stars }
     setPendingRating(rating)
-    if (await sendCommand(client, 'rating:submit', rating)) client.roomDraft.updateState({ rating })
+    if (await sendCommand(client, 'rating:submit', rating)) saveRating(rating)
     setPendingRating(latestRating => (latestRating === rating ? null : latestRating))
   }
 

@@ -2,12 +2,17 @@ import type { Genre } from '../../shared/protocol/catalog'
 import type { RoomConnection } from '../connection/room-connection'
 import { Store } from '../store'
 
+export interface OwnRating {
+  entryId: string
+  stars: number
+}
+
 /** This device's own state in the current room. It outlives the tab or sheet that shows it. */
 export interface RoomDraft {
   searchText: string
   genre: Genre | null
   singerName: string
-  rating: { entryId: string; stars: number } | null
+  rating: OwnRating | null
   dismissedRatingEntryId: string | null
   dismissedUnavailableEntryId: string | null
   /** The entries for which "You're next" has already vibrated. */

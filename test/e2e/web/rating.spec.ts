@@ -57,3 +57,14 @@ test('the sheet keeps a half-typed search and returns the focus to it', async ({
   await expect(room.searchField).toBeFocused()
   await expect(room.getButton('Rate the singer')).toBeVisible()
 })
+
+test('a reload mid-window keeps the chosen stars', async ({ server, host, tv, openRoom }) => {
+  const room = await openRoom(host)
+  await finishSong(server, tv)
+  await room.getButton('4 stars').click()
+  await expect(room.page.getByText('Rating sent')).toBeVisible()
+
+  await room.page.reload()
+
+  await expect(room.getButton('4 stars')).toHaveAttribute('aria-pressed', 'true')
+})
