@@ -53,6 +53,19 @@ describe('Rating', () => {
     expect(await screen.findByText('Score: 100')).toBeVisible()
   })
 
+  test('"You\'re next" and the sheet reach a member who went back to Home', async () => {
+    const { host, tv } = await createScoredParty()
+    await launchInRoom(host)
+    await pressButton('Back')
+    expect(screen.queryByRole('tab')).toBeNull()
+    await host.addSong(SONG_B.videoId)
+    expect(await screen.findByText("You're next")).toBeVisible()
+
+    await tv.reportPlayback('ended')
+    await pressControl('radio', '4 stars')
+    expect(await screen.findByText(/^Rating sent/)).toBeVisible()
+  })
+
   test('a phone that starts mid-window opens the sheet, disabled for the singer', async () => {
     const { guest, tv } = await createScoredParty()
     await tv.reportPlayback('ended')

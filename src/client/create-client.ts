@@ -5,6 +5,7 @@ import { LanguageManager } from './i18n/language-manager'
 import { translateError } from './i18n/translate-error'
 import type { ClientPlatform } from './platform'
 import { QueueAdder } from './queue/queue-adder'
+import { subscribeToRoomAlerts } from './room/room-alerts'
 import { createRoomDraftStore, type RoomDraft } from './room/room-draft'
 import { SessionManager } from './session/session-manager'
 import type { Store } from './store'
@@ -80,6 +81,7 @@ export async function createClient(platform: ClientPlatform): Promise<Client> {
   }
   bindConnectionToSession(client)
   bindRecentRoomsToConnection(client)
+  subscribeToRoomAlerts(client)
   await Promise.all([client.languages.restoreLanguage(), client.sessions.restoreSession()])
   void client.sessions.refreshUser()
 

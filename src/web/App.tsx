@@ -2,6 +2,7 @@ import { Suspense, useEffect, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useLocation } from 'wouter'
 import { Routes } from './Routes'
+import { RatingSheet } from './screens/rating/RatingSheet'
 import { ConfirmDialog } from './shell/ConfirmDialog'
 import { CrashScreen } from './shell/CrashScreen'
 import { Notifications } from './shell/Notifications'
@@ -28,6 +29,7 @@ export function App(): ReactNode {
         <Suspense fallback={loadingPage}>
           <Routes />
         </Suspense>
+        <RatingSheet />
       </ErrorBoundary>
       <ConfirmDialog />
       <Notifications />

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { useMemo, type ReactElement } from 'react'
+import { useMemo, type ReactElement, type ReactNode } from 'react'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useTransactionRedemption } from '../../../src/client/premium/useTransactionRedemption'
 import { useClient } from '../../../src/client/useClient'
@@ -34,9 +34,14 @@ import { SignInLinkScreen } from '../screens/sign-in/SignInLinkScreen'
 import { SignInScreen } from '../screens/sign-in/SignInScreen'
 import { createLinkingOptions } from './linking'
 import { navigationTheme, sheetOptions } from './navigation-theme'
+import { RootLayout } from './RootLayout'
 import type { RootStackParamList } from './routes'
 
 const Stack = createNativeStackNavigator<RootStackParamList>()
+
+function renderLayout({ children }: { children: ReactNode }): ReactElement {
+  return <RootLayout>{children}</RootLayout>
+}
 
 export function RootNavigator(): ReactElement {
   const { serverUrl } = useClient().platform
@@ -45,7 +50,7 @@ export function RootNavigator(): ReactElement {
   useTransactionRedemption(useServices().billing)
   return (
     <NavigationContainer linking={linking} theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator layout={renderLayout} screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Home" component={StartScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { Backdrop } from './Backdrop'
+import { NextSingerBanner } from './NextSingerBanner'
 import { commonStyles, spacing } from './theme'
 
 interface ScreenProps {
@@ -10,6 +11,8 @@ interface ScreenProps {
   footer?: ReactNode
   /** Pass false when `children` hold their own virtualized list. */
   isScrollable?: boolean
+  /** Pass false when `children` show "You're next" themselves. */
+  hasNextSingerBanner?: boolean
   children: ReactNode
 }
 
@@ -18,6 +21,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  hasNextSingerBanner = true,
   children
 }: ScreenProps): ReactElement {
   return (
@@ -39,6 +43,7 @@ export function Screen({
           )}
           {footer && <View style={[commonStyles.column, styles.footer]}>{footer}</View>}
         </KeyboardAvoidingView>
+        {hasNextSingerBanner && <NextSingerBanner />}
       </SafeAreaView>
     </View>
   )

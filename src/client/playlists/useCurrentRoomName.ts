@@ -1,8 +1,7 @@
 import { useEffect } from 'react'
 import { roomRoutes } from '../../shared/protocol/rooms'
-import { isActiveMember } from '../../shared/room/members'
 import { useApiQuery } from '../api/useApiQuery'
-import { useOwnMember, useSnapshot } from '../room/useSnapshot'
+import { useIsInRoom, useSnapshot } from '../room/useSnapshot'
 import { useClient } from '../useClient'
 import { useStore } from '../useStore'
 
@@ -13,10 +12,9 @@ import { useStore } from '../useStore'
 export function useCurrentRoomName(): string | null {
   const { connection } = useClient()
   const isFollowingRoom = useStore(connection.store, state => state.roomId !== null)
-  const hasAccess = useStore(connection.store, state => state.accessError === null)
   const { data } = useApiQuery(roomRoutes.listRooms, {}, { enabled: !isFollowingRoom })
   const latestOpenRoomId = data?.rooms.find(room => room.state === 'open')?.id
-  const member = useOwnMember()
+  const isInRoom = useIsInRoom()
   const roomName = useSnapshot(({ room }) => (room.state === 'open' ? room.name : null)) ?? null
 
   useEffect(() => {
@@ -25,5 +23,5 @@ export function useCurrentRoomName(): string | null {
     }
   }, [connection, latestOpenRoomId])
 
-  return hasAccess && member && isActiveMember(member) ? roomName : null
+  return isInRoom ? roomName : null
 }

@@ -1,7 +1,7 @@
 import type { QueueEntry, RoomSnapshot } from '../../shared/protocol/room-state'
 import { findCurrentEntry } from '../../shared/room/entries'
 import { useStableCallback } from '../hooks/useStableCallback'
-import { useSnapshot } from '../room/useSnapshot'
+import { useIsInRoom, useSnapshot } from '../room/useSnapshot'
 import { useClient } from '../useClient'
 import { useStore } from '../useStore'
 
@@ -25,9 +25,10 @@ export function useRatingSheet(): RatingSheetState {
   const { roomDraft } = useClient()
   const entryId = useSnapshot(snapshot => findRatedEntry(snapshot)?.id) ?? null
   const isDismissed = useStore(roomDraft, draft => draft.dismissedRatingEntryId === entryId)
+  const isWindowOpen = useIsInRoom() && entryId !== null
   return {
-    isOpen: entryId !== null && !isDismissed,
-    canReopen: entryId !== null && isDismissed,
+    isOpen: isWindowOpen && !isDismissed,
+    canReopen: isWindowOpen && isDismissed,
     openSheet: useStableCallback(() => roomDraft.updateState({ dismissedRatingEntryId: null })),
     dismissSheet: useStableCallback(() =>
       roomDraft.updateState({ dismissedRatingEntryId: entryId })

@@ -64,19 +64,19 @@ function alertNextSinger(
   platform.announceMessage(languages.i18n.t('room.alerts.youAreNext'))
 }
 
-/** Raises the toasts, announcements and vibrations of `roomId`. Returns a function that stops. */
-export function subscribeToRoomAlerts(client: Client, roomId: string): () => void {
+/** Raises the toasts, announcements and vibrations of the followed room, on every screen. */
+export function subscribeToRoomAlerts(client: Client): void {
   const { connection, sessions } = client
   let latestSnapshot = connection.store.getState().snapshot
 
-  return connection.store.subscribe(() => {
+  connection.store.subscribe(() => {
     const previous = latestSnapshot
     const current = connection.store.getState().snapshot
     const userId = sessions.getSession()?.user.id
     latestSnapshot = current
-    if (!userId || current === previous || current?.room.id !== roomId) return
+    if (!userId || !current || current === previous) return
 
-    if (previous?.room.id === roomId) {
+    if (previous?.room.id === current.room.id) {
       const change = { previous, current, userId }
       reportApprovals(client, change)
       reportPromotion(client, change)

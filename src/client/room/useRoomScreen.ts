@@ -1,10 +1,7 @@
-import { useEffect } from 'react'
 import { RefusalError } from '../../shared/protocol/errors'
 import { useDebouncedValue } from '../hooks/useDebouncedValue'
 import { translateError } from '../i18n/translate-error'
 import { useTranslate } from '../i18n/useTranslate'
-import { useClient } from '../useClient'
-import { subscribeToRoomAlerts } from './room-alerts'
 import { useRoomAccess } from './useRoomAccess'
 import { useIsOnline, useOwnMember, usePermission, useSnapshot } from './useSnapshot'
 
@@ -30,9 +27,8 @@ export interface RoomScreenState {
   pendingCount: number
 }
 
-/** Follows `roomId` and raises its alerts. Call it once, above the other room hooks. */
+/** Follows `roomId`. Call it once, above the other room hooks. */
 export function useRoomScreen({ roomId, isFocused = true }: RoomScreenOptions): RoomScreenState {
-  const client = useClient()
   const translate = useTranslate()
   const { accessError, rejoinCode } = useRoomAccess(roomId, isFocused)
   const isOnline = useIsOnline()
@@ -44,8 +40,6 @@ export function useRoomScreen({ roomId, isFocused = true }: RoomScreenOptions): 
     useSnapshot(({ entries }) =>
       canApprove ? entries.filter(entry => entry.status === 'pending').length : 0
     ) ?? 0
-
-  useEffect(() => subscribeToRoomAlerts(client, roomId), [client, roomId])
 
   function getStatus(): RoomScreenState['status'] {
     if (accessError) return 'denied'

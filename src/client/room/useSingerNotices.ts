@@ -7,14 +7,11 @@ import { searchForAnotherVersion } from '../search/another-version'
 import { useUser } from '../session/useUser'
 import { useClient } from '../useClient'
 import { useStore } from '../useStore'
-import { findNextEntry } from './next-singer'
 import { useSnapshot } from './useSnapshot'
 
 const UNAVAILABLE_NOTICE_DURATION_MS = 5 * MINUTE_MS
 
 export interface SingerNotices {
-  /** "You're next", while the user's song is the next to start. */
-  nextSingerBanner: string | null
   /** Offers "Find another version" after the user's video could not be played. */
   unavailableNotice: Notice | null
 }
@@ -35,7 +32,6 @@ export function useSingerNotices({ onOpenSearch }: { onOpenSearch: () => void })
   const { roomDraft } = useClient()
   const translate = useTranslate()
   const userId = useUser()?.id
-  const isNext = useSnapshot(snapshot => findNextEntry(snapshot)?.addedBy === userId)
   const unavailableEntry = useSnapshot(snapshot => findUnavailableEntry(snapshot, userId))
   const dismissedEntryId = useStore(roomDraft, draft => draft.dismissedUnavailableEntryId)
 
@@ -57,7 +53,6 @@ export function useSingerNotices({ onOpenSearch }: { onOpenSearch: () => void })
 
   const hasNotice = unavailableEntry && unavailableEntry.id !== dismissedEntryId
   return {
-    nextSingerBanner: isNext ? translate('room.alerts.youAreNext') : null,
     unavailableNotice: hasNotice ? createUnavailableNotice(unavailableEntry) : null
   }
 }

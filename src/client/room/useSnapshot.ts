@@ -1,4 +1,5 @@
 import type { Member, RoomSnapshot } from '../../shared/protocol/room-state'
+import { isActiveMember } from '../../shared/room/members'
 import { hasPermission, type Permission } from '../../shared/room/permissions'
 import { useUser } from '../session/useUser'
 import { useClient } from '../useClient'
@@ -21,6 +22,15 @@ export function useIsOnline(): boolean {
 export function useOwnMember(): Member | undefined {
   const userId = useUser()?.id
   return useSnapshot(({ members }) => members.find(member => member.userId === userId))
+}
+
+/** False once the user has left, was removed or is refused, although the last snapshot remains. */
+export function useIsInRoom(): boolean {
+  const userId = useUser()?.id
+  return useStore(useClient().connection.store, ({ snapshot, accessError }) => {
+    const member = snapshot?.members.find(candidate => candidate.userId === userId)
+    return accessError === null && member !== undefined && isActiveMember(member)
+  })
 }
 
 export function usePermission(permission: Permission): boolean {

@@ -27,6 +27,14 @@
   padding: var(--space-gutter) var(--space-sm) max(var(--space-gutter), env(safe-area-inset-bottom));
 }
 
+.banner {
+  position: sticky;
+  bottom: max(var(--space-sm), env(safe-area-inset-bottom));
+  flex: none;
+  overflow: hidden;
+  border-radius: var(--space-md);
+}
+
 @media (max-width: 359px) {
   .main {
     padding-inline: 0;

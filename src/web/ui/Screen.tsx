@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslate } from '../../client/i18n/useTranslate'
 import { HeaderBar } from './HeaderBar'
 import { IconLink } from './IconButton'
+import { NextSingerBanner } from './NextSingerBanner'
 import { PageHeading } from './PageHeading'
 import styles from './Screen.module.css'
 import { ScrollArea } from './ScrollArea'
@@ -13,6 +14,9 @@ export function Page({ header, children }: { header?: ReactNode; children: React
     <ScrollArea className={styles.page}>
       {header}
       <main className={styles.main}>{children}</main>
+      <div className={styles.banner}>
+        <NextSingerBanner />
+      </div>
     </ScrollArea>
   )
 }

@@ -1,6 +1,6 @@
 import { PHASE_DURATIONS_MS } from '../../../src/shared/limits'
 import type { DisplayDriver } from '../../support/socket-driver'
-import { addSongs, expect, finishSong, FIRST_VIDEO, test as base } from './fixtures'
+import { addSongs, expect, finishSong, FIRST_VIDEO, SECOND_VIDEO, test as base } from './fixtures'
 
 const test = base.extend<{ tv: DisplayDriver }>({
   /** The display of a room with scoring on, which announces a song of the guest. */
@@ -67,4 +67,27 @@ test('a reload mid-window keeps the chosen stars', async ({ server, host, tv, op
   await room.page.reload()
 
   await expect(room.getButton('4 stars')).toHaveAttribute('aria-pressed', 'true')
+})
+
+test('"You\'re next" and the sheet reach a member on another page', async ({
+  server,
+  host,
+  tv,
+  openRoom
+}) => {
+  const room = await openRoom(host)
+  const { page } = room
+  await page.evaluate('vibrationCount = 0; navigator.vibrate = () => vibrationCount++; null')
+  await room.getButton('Room menu').click()
+  await page.getByRole('link', { name: 'Playlists' }).click()
+  await expect(page.getByRole('heading', { name: 'Playlists', level: 1 })).toBeVisible()
+
+  await addSongs(host, SECOND_VIDEO)
+  await server.advanceClock(PHASE_DURATIONS_MS.upNext)
+  await expect(page.getByRole('strong').getByText("You're next")).toBeInViewport()
+  expect(await page.evaluate('vibrationCount')).toBe(1)
+
+  await tv.reportPlayback('ended')
+  await room.getButton('4 stars').click()
+  await expect(page.getByText('Rating sent')).toBeVisible()
 })

@@ -8,7 +8,7 @@ import { StarIcon } from '../../ui/icons'
 import { Text } from '../../ui/Text'
 import { colors, commonStyles, MAX_BAR_FONT_SCALE, radii, spacing } from '../../ui/theme'
 import { useLayout } from '../../ui/useLayout'
-import { NextSingerBanner } from './NextSingerBanner'
+import { NextSingerBanner } from '../../ui/NextSingerBanner'
 import { PlaybackControls } from './PlaybackControls'
 import { SongProgress } from './SongProgress'
 

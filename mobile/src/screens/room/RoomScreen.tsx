@@ -7,7 +7,6 @@ import { createOpenRecapAction, createOpenRoomAction } from '../../navigation/st
 import { Header } from '../../ui/Header'
 import { LoadingState } from '../../ui/LoadingState'
 import { Screen } from '../../ui/Screen'
-import { useRatingRoute } from '../rating/useRatingRoute'
 import { AccessDenied } from './AccessDenied'
 import { ReconnectingBanner } from './ReconnectingBanner'
 import { RoomHeader } from './RoomHeader'
@@ -28,7 +27,6 @@ export function RoomScreen({ navigation, route }: RootScreenProps<'Room'>): Reac
   const room = useRoomScreen({ roomId, isFocused })
   const { status } = room
   const isReady = status === 'ready'
-  useRatingRoute(isReady)
 
   useEffect(() => {
     if (status === 'ended') navigation.dispatch(createOpenRecapAction(roomId))
@@ -40,6 +38,7 @@ export function RoomScreen({ navigation, route }: RootScreenProps<'Room'>): Reac
     <Screen
       header={isReady ? <RoomHeader room={room} /> : <Header title={translate('common.appName')} />}
       isScrollable={false}
+      hasNextSingerBanner={false}
     >
       {room.isReconnecting && <ReconnectingBanner />}
       {status === 'loading' && <LoadingState />}

@@ -5,17 +5,6 @@
   background: var(--color-raised);
 }
 
-.nextSinger {
-  display: flex;
-  align-items: center;
-  justify-content: center;
-  gap: var(--space-sm);
-  padding: var(--space-xs);
-  background: var(--color-accent);
-  color: var(--color-on-accent);
-  font-size: var(--text-small);
-}
-
 .content {
   display: flex;
   flex-direction: column;
@@ -74,7 +63,7 @@
 /* A short phone needs this height for search results; the other tabs keep the controls. */
 @media (max-width: 699px) and (max-height: 700px) {
   main:has([role='search']) .content,
-  main:has([role='search']) .dock:not(:has(.nextSinger)) {
+  main:has([role='search']) .dock:has(> .content:only-child) {
     display: none;
   }
 }

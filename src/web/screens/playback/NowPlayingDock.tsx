@@ -1,13 +1,12 @@
-import { MicVocal, Star } from 'lucide-react'
+import { Star } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { useTranslate } from '../../../client/i18n/useTranslate'
 import { useNowPlaying } from '../../../client/playback/useNowPlaying'
 import { usePlaybackProgress } from '../../../client/playback/usePlaybackProgress'
 import { useRatingSheet } from '../../../client/rating/useRatingSheet'
-import { useSingerNotices } from '../../../client/room/useSingerNotices'
 import { Button } from '../../ui/Button'
+import { NextSingerBanner } from '../../ui/NextSingerBanner'
 import { ProgressBar } from '../../ui/ProgressBar'
-import { useRoomNavigation } from '../room/useRoomNavigation'
 import styles from './NowPlayingDock.module.css'
 import { PlaybackControls } from './PlaybackControls'
 
@@ -29,17 +28,11 @@ export function NowPlayingDock(): ReactNode {
   const translate = useTranslate()
   const nowPlaying = useNowPlaying()
   const ratingSheet = useRatingSheet()
-  const { nextSingerBanner } = useSingerNotices(useRoomNavigation())
   const { song, phaseLabel, commandLabel } = nowPlaying
   if (!song) return null
   return (
     <section aria-label={translate('room.playback.title')} className={`card ${styles.dock}`}>
-      {nextSingerBanner && (
-        <strong className={styles.nextSinger}>
-          <MicVocal size={16} strokeWidth={2.5} />
-          {nextSingerBanner}
-        </strong>
-      )}
+      <NextSingerBanner />
       <div className={styles.content}>
         <div className={styles.song}>
           <strong dir="auto" className="truncate" style={{ color: song.singerColor }}>

@@ -2,13 +2,14 @@ import { Star } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { useTranslate } from '../../../client/i18n/useTranslate'
 import { useRating } from '../../../client/rating/useRating'
+import { useRatingSheet } from '../../../client/rating/useRatingSheet'
 import { useIsOnline } from '../../../client/room/useSnapshot'
 import { ProgressBar } from '../../ui/ProgressBar'
 import { Sheet } from '../../ui/Sheet'
 import { ReconnectingBanner } from '../room/ReconnectingBanner'
 import styles from './RatingSheet.module.css'
 
-export function RatingSheet({ onClose }: { onClose: () => void }): ReactNode {
+function RatingDialog({ onClose }: { onClose: () => void }): ReactNode {
   const translate = useTranslate()
   const isOnline = useIsOnline()
   const rating = useRating()
@@ -49,4 +50,10 @@ export function RatingSheet({ onClose }: { onClose: () => void }): ReactNode {
       />
     </Sheet>
   )
+}
+
+/** Opens over any page during the followed room's rating window. */
+export function RatingSheet(): ReactNode {
+  const { isOpen, dismissSheet } = useRatingSheet()
+  return isOpen && <RatingDialog onClose={dismissSheet} />
 }

@@ -1,8 +1,6 @@
 import type { ComponentType, ReactNode } from 'react'
-import { useRatingSheet } from '../../../client/rating/useRatingSheet'
 import { loadLazily } from '../../ui/load-lazily'
 import { SheetBoundary } from '../../ui/SheetBoundary'
-import { RatingSheet } from '../rating/RatingSheet'
 import { RoomMenuSheet } from './RoomMenuSheet'
 import { closeRoomSheet, useRoomNavigation, type RoomSheet } from './useRoomNavigation'
 
@@ -19,16 +17,11 @@ const SHEETS: Record<RoomSheet, ComponentType<{ onClose: () => void }>> = {
 
 export function RoomSheets(): ReactNode {
   const { sheet } = useRoomNavigation()
-  const ratingSheet = useRatingSheet()
   const OpenSheet = sheet && SHEETS[sheet]
+  if (!OpenSheet) return null
   return (
-    <>
-      {OpenSheet && (
-        <SheetBoundary key={sheet} onClose={closeRoomSheet}>
-          <OpenSheet onClose={closeRoomSheet} />
-        </SheetBoundary>
-      )}
-      {ratingSheet.isOpen && <RatingSheet onClose={ratingSheet.dismissSheet} />}
-    </>
+    <SheetBoundary key={sheet} onClose={closeRoomSheet}>
+      <OpenSheet onClose={closeRoomSheet} />
+    </SheetBoundary>
   )
 }

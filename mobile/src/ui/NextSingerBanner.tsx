@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View, type ViewStyle } from 'react-native'
-import { useSingerNotices } from '../../../../src/client/room/useSingerNotices'
-import { useRoomNavigation } from '../../navigation/useRoomNavigation'
-import { MicVocalIcon } from '../../ui/icons'
-import { Text } from '../../ui/Text'
-import { colors, commonStyles, MAX_BAR_FONT_SCALE } from '../../ui/theme'
+import { useNextSingerBanner } from '../../../src/client/room/useNextSingerBanner'
+import { MicVocalIcon } from './icons'
+import { Text } from './Text'
+import { colors, commonStyles, MAX_BAR_FONT_SCALE } from './theme'
 
 export function NextSingerBanner({ style }: { style?: ViewStyle }): ReactElement | null {
-  const { nextSingerBanner } = useSingerNotices(useRoomNavigation())
-  if (!nextSingerBanner) return null
+  const message = useNextSingerBanner()
+  if (!message) return null
   return (
     <View style={[commonStyles.row, styles.banner, style]}>
       <MicVocalIcon color={colors.onAccent} size={16} strokeWidth={2.5} />
       <Text variant="smallLabel" color={colors.onAccent} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-        {nextSingerBanner}
+        {message}
       </Text>
     </View>
   )
