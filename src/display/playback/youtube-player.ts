@@ -63,9 +63,10 @@ export class YouTubePlayer implements Player {
 
   setAudio(audio: AudioSettings): void {
     this.audio = audio
-    this.iframePlayer?.setVolume(audio.volume)
     if (audio.isMuted) this.iframePlayer?.mute()
     else this.iframePlayer?.unMute()
+    // `unMute` raises a volume of 0, so `setVolume` must follow it.
+    this.iframePlayer?.setVolume(audio.volume)
   }
 
   getPositionSec(): number {

@@ -2,7 +2,7 @@ import { expect, test, vi } from 'vitest'
 import { PLAYER_STATES } from '../../../dev/player/messages'
 import { YouTubePlayer } from '../../../src/display/playback/youtube-player'
 
-const METHOD_NAMES = ['loadVideoById', 'cueVideoById', 'stopVideo', 'setVolume', 'mute']
+const METHOD_NAMES = ['loadVideoById', 'cueVideoById', 'stopVideo', 'setVolume', 'mute', 'unMute']
 
 /** Returns an adapter whose IFrame player is ready and has been asked for a first video. */
 async function startPlayer() {
@@ -60,4 +60,15 @@ test('cues a video again if it starts behind the Up next screen', async () => {
 
   expect(iframePlayer.cueVideoById).toHaveBeenCalledTimes(2)
   expect(events).toEqual([])
+})
+
+test('volume 0 is silent although unMute raises the volume', async () => {
+  const { player, iframePlayer } = await startPlayer()
+  let playerVolume = 100
+  iframePlayer.setVolume.mockImplementation(volume => (playerVolume = volume))
+  iframePlayer.unMute.mockImplementation(() => (playerVolume ||= 5))
+
+  player.setAudio({ volume: 0, isMuted: false })
+
+  expect(playerVolume).toBe(0)
 })
