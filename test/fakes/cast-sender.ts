@@ -10,6 +10,9 @@ import {
 
 export const SENDER_SCRIPT_URL =
   'https://www.gstatic.com/cv/js/sender/v1/cast_sender.js?loadCastFramework=1'
+/** Google's sender script loads this URL with the page's scheme, which the CSP must allow. */
+const FRAMEWORK_SCRIPT_URL = '//www.gstatic.com/cast/sdk/libs/sender/1.0/cast_framework.js'
+const SENDER_SCRIPT = `document.head.appendChild(document.createElement('script')).src = '${FRAMEWORK_SCRIPT_URL}'`
 
 /** The Cast channel between a page, whose sender script it replaces, and `receiver`. */
 export class FakeCastChannel {
@@ -29,7 +32,12 @@ export class FakeCastChannel {
   async installFramework() {
     const { page, receiver } = this
     await page.route(SENDER_SCRIPT_URL, route =>
-      route.fulfill({ contentType: 'text/javascript', body: `(${installCastSenderFramework})()` })
+      route.fulfill({ contentType: 'text/javascript', body: SENDER_SCRIPT })
+    )
+    await page.route(
+      url => url.href.endsWith(FRAMEWORK_SCRIPT_URL),
+      route =>
+        route.fulfill({ contentType: 'text/javascript', body: `(${installCastSenderFramework})()` })
     )
     await page.exposeFunction('sendCastDeviceRequest', (request: DeviceRequest) =>
       this.handleRequest(request)

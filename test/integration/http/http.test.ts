@@ -21,6 +21,18 @@ describe('security headers', () => {
       new RegExp(`${directive} [^;]*https://www.youtube.com`)
     )
   })
+
+  test.each([
+    { path: '/cast', isAllowed: true },
+    { path: '/tv', isAllowed: false }
+  ])(
+    'the CSP of $path allows the Cast platform socket: $isAllowed',
+    async ({ path, isAllowed }) => {
+      const { headers } = await fetch(`${server.url}${path}`)
+      const policy = headers.get('Content-Security-Policy')
+      expect(/connect-src [^;]*ws:\/\/localhost:\*/.test(policy)).toBe(isAllowed)
+    }
+  )
 })
 
 describe('link association files', () => {
