@@ -62,7 +62,10 @@ test('the end of the list loads the next page', async ({ server, room }) => {
 
 test('a failed search offers Retry', async ({ server, room }) => {
   server.app.fakeVideoSearch.isReachable = false
+  // The tab's initial empty query can show the same alert before the debounced query is sent.
+  const failedResponse = room.page.waitForResponse(/q=neon/)
   await room.searchField.fill('neon orchard')
+  await failedResponse
   await expect(room.page.getByRole('alert')).toHaveText('Search is unavailable right now')
   server.app.fakeVideoSearch.isReachable = true
 
