@@ -1,8 +1,9 @@
 // Builds the release JavaScript of both platforms as Gradle and Xcode do, without their SDKs.
-import { execFileSync } from 'node:child_process'
+import { execFile } from 'node:child_process'
 import { mkdirSync, rmSync } from 'node:fs'
 import { createRequire } from 'node:module'
 import { dirname, join, resolve } from 'node:path'
+import { promisify } from 'node:util'
 import { BUILD_DIRECTORY } from '../../build-directory.config'
 
 const MOBILE_DIRECTORY = resolve(import.meta.dirname, '..')
@@ -14,13 +15,15 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'hermesc/win64-bin/hermesc.exe'
 }
 
+const runProgram = promisify(execFile)
+
 function resolvePackageFile(packageName: string, filePath: string): string {
   const manifestPath = createRequire(import.meta.url).resolve(`${packageName}/package.json`)
   return join(dirname(manifestPath), filePath)
 }
 
-function createBundle(platform: string, bundlePath: string): void {
-  execFileSync(
+async function createBundle(platform: string, bundlePath: string): Promise<void> {
+  await runProgram(
     process.execPath,
     [
       resolvePackageFile('react-native', 'cli.js'),
@@ -33,24 +36,26 @@ function createBundle(platform: string, bundlePath: string): void {
       `--sourcemap-output=${bundlePath}.map`,
       `--assets-dest=${join(OUTPUT_DIRECTORY, `${platform}-assets`)}`
     ],
-    { cwd: MOBILE_DIRECTORY, stdio: 'inherit' }
+    { cwd: MOBILE_DIRECTORY }
   )
 }
 
-function compileBundle(bundlePath: string, bytecodePath: string): void {
+async function compileBundle(bundlePath: string, bytecodePath: string): Promise<void> {
   const hermescPath = HERMESC_PATHS[process.platform]
   if (!hermescPath) throw new Error(`hermes-compiler has no binary for ${process.platform}.`)
-  execFileSync(
-    resolvePackageFile('hermes-compiler', hermescPath),
-    ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
-    { stdio: 'inherit' }
-  )
+  const hermescArguments = ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath]
+  await runProgram(resolvePackageFile('hermes-compiler', hermescPath), hermescArguments)
+}
+
+async function buildPlatform(platform: string): Promise<void> {
+  const bundlePath = join(OUTPUT_DIRECTORY, `${platform}.bundle`)
+  const bytecodePath = join(OUTPUT_DIRECTORY, `${platform}.hbc`)
+  console.log(`Bundling for ${platform}…`)
+  await createBundle(platform, bundlePath)
+  await compileBundle(bundlePath, bytecodePath)
+  console.log(`Wrote ${bytecodePath}`)
 }
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true })
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true })
-for (const platform of ['android', 'ios']) {
-  const bundlePath = join(OUTPUT_DIRECTORY, `${platform}.bundle`)
-  createBundle(platform, bundlePath)
-  compileBundle(bundlePath, join(OUTPUT_DIRECTORY, `${platform}.hbc`))
-}
+await Promise.all(['android', 'ios'].map(buildPlatform))
