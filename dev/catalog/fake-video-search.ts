@@ -28,6 +28,11 @@ export class FakeVideoSearch implements VideoSearch {
 
   constructor(private readonly publicUrl: string) {}
 
+  /** Restores the fixed records and the default behaviour. */
+  resetState(): void {
+    Object.assign(this, new FakeVideoSearch(this.publicUrl))
+  }
+
   addVideos(videos: FakeVideo[]): void {
     for (const video of videos) this.catalogVideos.set(video.videoId, video)
   }

@@ -16,6 +16,6 @@ export const workerServerFixtures: Fixtures<{ server: TestServer }, { workerServ
     server: async ({ workerServer }, use) => {
       await use(workerServer)
       workerServer.disconnectClients()
-      workerServer.app.fakeVideoSearch.isReachable = true
+      workerServer.app.fakeVideoSearch.resetState()
     }
   }
